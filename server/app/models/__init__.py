@@ -1,0 +1,5 @@
+"""Importing this package registers every table in `SQLModel.metadata`."""
+
+from app.models import account
+
+__all__ = ["account"]
