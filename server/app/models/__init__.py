@@ -1,5 +1,5 @@
 """Importing this package registers every table in `SQLModel.metadata`."""
 
-from app.models import account
+from app.models import account, files, records, sync
 
-__all__ = ["account"]
+__all__ = ["account", "files", "records", "sync"]

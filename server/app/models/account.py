@@ -1,6 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import func
 from sqlmodel import Field, SQLModel
 
 
@@ -11,6 +12,14 @@ class User(SQLModel, table=True):
     email: str = Field(unique=True)
     password_hash: str
     created_at: datetime = Field(default_factory=lambda: datetime.now(UTC))
+    # The user's sync clock. No `SyncState.synced_at` of the user is later.
+    last_synced_at: datetime = Field(sa_column_kwargs={"server_default": func.now()}, default=None)
+
+
+class UserOwnedRow(SQLModel):
+    """A row whose primary key starts with its user, and which is deleted with that user."""
+
+    user_id: UUID = Field(primary_key=True, foreign_key="user_account.id", ondelete="CASCADE")
 
 
 class AuthToken(SQLModel, table=True):

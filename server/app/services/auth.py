@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session, col, delete, select
 
-from app.core.errors import ApiError
+from app.core.errors import AccountDeletedError, ApiError, InvalidCredentialsError
 from app.core.security import compute_digest, generate_token, hash_password, verify_password
 from app.db.engine import get_engine
 from app.models.account import AuthToken, User
@@ -31,10 +31,13 @@ def log_in_user(email: str, password: str, client_address: str) -> AuthResponse:
 
     is_password_valid = verify_password(password, user.password_hash if user else None)
     if user is None or not is_password_valid:
-        raise ApiError(401, "invalid_credentials", "The email and password do not match.")
+        raise InvalidCredentialsError
 
     clear_login_attempts(email, client_address)
     with Session(get_engine()) as session, session.begin():
+        # The account can be deleted while the password is verified. The lock prevents it from here.
+        if session.get(User, user.id, with_for_update={"read": True, "key_share": True}) is None:
+            raise InvalidCredentialsError
         return _issue_token(session, user)
 
 
@@ -44,7 +47,7 @@ def get_token_user_id(token: str) -> UUID:
     if auth_token is None:
         raise ApiError(401, "invalid_token", "The bearer token is unknown or revoked.")
     if auth_token.user_id is None:
-        raise ApiError(401, "account_deleted", "The account of this token was deleted.")
+        raise AccountDeletedError
     return auth_token.user_id
 
 

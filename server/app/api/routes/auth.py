@@ -8,12 +8,12 @@ from app.services import auth
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/register", status_code=201, responses=describe_errors(409, 422))
+@router.post("/register", status_code=201, responses=describe_errors(400, 409, 413, 422))
 def register_user(body: RegisterRequest) -> AuthResponse:
     return auth.register_user(body.email, body.password)
 
 
-@router.post("/login", responses=describe_errors(401, 422, 429))
+@router.post("/login", responses=describe_errors(400, 401, 413, 422, 429))
 def log_in_user(body: LoginRequest, request: Request) -> AuthResponse:
     client_address = request.client.host if request.client else ""
     return auth.log_in_user(body.email, body.password, client_address)
