@@ -1,10 +1,12 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 
-from app.db.engine import get_engine
 from app.main import app
 from scripts.prepare_database import prepare_database
+from testing.api_client import ApiClient
+from tests.helpers import EMAIL, execute_sql
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -13,11 +15,26 @@ def test_database_url():
 
 
 @pytest.fixture(autouse=True)
-def truncate_tables(test_database_url):
-    with get_engine().begin() as connection:
-        connection.execute(text("TRUNCATE user_account, login_throttle CASCADE"))
+def empty_tables(test_database_url):
+    execute_sql("DELETE FROM auth_token; DELETE FROM user_account; DELETE FROM login_throttle")
 
 
 @pytest.fixture
 def client():
     return TestClient(app)
+
+
+@pytest.fixture
+def api(client):
+    return ApiClient.register_user(client, EMAIL)
+
+
+@pytest.fixture
+def other_api(client):
+    return ApiClient.register_user(client, "other@example.com")
+
+
+@pytest.fixture
+def executor():
+    with ThreadPoolExecutor(10) as thread_pool:
+        yield thread_pool
