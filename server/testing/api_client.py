@@ -1,4 +1,5 @@
-from collections.abc import Iterator
+import json
+from collections.abc import Iterator, Sequence
 from typing import Any, Self
 
 import httpx2
@@ -6,6 +7,10 @@ import httpx2
 from testing.records import PDF_CONTENT, Record
 
 PASSWORD = "correct horse battery"
+
+
+def encode_push(records: Sequence[object]) -> bytes:
+    return json.dumps({"records": records}, separators=(",", ":")).encode()
 
 
 class ApiClient:
@@ -26,11 +31,15 @@ class ApiClient:
         return self.http_client.request(method, path, headers=headers, **options)
 
     def send_push(self, *records: object) -> httpx2.Response:
-        return self.send_request("POST", "/sync/push", json={"records": records})
+        return self.send_request("POST", "/sync/push", content=encode_push(records))
 
     def push_records(self, *records: Record) -> None:
-        """Push `records` and raise unless all of them are accepted."""
-        rejected_records = self.send_push(*records).raise_for_status().json()["rejectedRecords"]
+        self.push_json(encode_push(records))
+
+    def push_json(self, body: bytes) -> None:
+        """Push the encoded `body` and raise unless all of its records are accepted."""
+        response = self.send_request("POST", "/sync/push", content=body)
+        rejected_records = response.raise_for_status().json()["rejectedRecords"]
         if rejected_records:
             raise ValueError(f"The server rejected {rejected_records}.")
 

@@ -1,4 +1,5 @@
 import socket
+import ssl
 import subprocess
 import sys
 import time
@@ -10,6 +11,8 @@ from pathlib import Path
 import httpx2
 
 _SERVER_DIRECTORY = Path(__file__).parent.parent
+# Unused over HTTP. Without it, each client loads the system's certificates, which is slow.
+_SSL_CONTEXT = ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT)
 
 
 @dataclass(frozen=True)
@@ -18,14 +21,13 @@ class LocalServer:
     process: subprocess.Popen[bytes]
 
     def create_client(self) -> httpx2.Client:
-        return httpx2.Client(base_url=self.url, timeout=60, trust_env=False)
+        return httpx2.Client(base_url=self.url, timeout=60, trust_env=False, verify=_SSL_CONTEXT)
 
 
 @contextmanager
 def run_local_server(log_path: Path) -> Iterator[LocalServer]:
     """Run one uvicorn worker on a free loopback port, with this process's DATABASE_URL."""
     port = _find_free_port()
-    url = f"http://127.0.0.1:{port}"
     command = [sys.executable, "-m", "uvicorn", "app.main:app", "--port", str(port)]
     with (
         log_path.open("ab") as log_file,
@@ -34,8 +36,9 @@ def run_local_server(log_path: Path) -> Iterator[LocalServer]:
         ) as process,
     ):
         try:
-            wait_until(lambda: _is_healthy(url))
-            yield LocalServer(url, process)
+            server = LocalServer(f"http://127.0.0.1:{port}", process)
+            wait_until(lambda: _is_healthy(server))
+            yield server
         finally:
             process.kill()
 
@@ -53,8 +56,9 @@ def _find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
-def _is_healthy(url: str) -> bool:
+def _is_healthy(server: LocalServer) -> bool:
     try:
-        return httpx2.get(f"{url}/health", trust_env=False).is_success
+        with server.create_client() as http_client:
+            return http_client.get("/health").is_success
     except httpx2.TransportError:
         return False

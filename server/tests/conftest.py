@@ -21,7 +21,8 @@ def empty_tables(test_database_url):
 
 @pytest.fixture
 def client():
-    return TestClient(app)
+    with TestClient(app) as test_client:
+        yield test_client
 
 
 @pytest.fixture

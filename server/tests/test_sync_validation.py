@@ -1,5 +1,3 @@
-import json
-
 import pytest
 
 from testing.records import build_point, build_record, build_tombstone
@@ -7,9 +5,7 @@ from tests.helpers import get_error
 
 
 def get_rejections(api, *records):
-    # `json.dumps` can encode NaN and lone surrogates, which the HTTP client's encoder refuses.
-    response = api.send_request("POST", "/sync/push", content=json.dumps({"records": records}))
-    return response.json()["rejectedRecords"]
+    return api.send_push(*records).json()["rejectedRecords"]
 
 
 def build_record_with_field(table, field, value):

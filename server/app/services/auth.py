@@ -42,13 +42,15 @@ def log_in_user(email: str, password: str, client_address: str) -> AuthResponse:
 
 
 def get_token_user_id(token: str) -> UUID:
-    with Session(get_engine()) as session:
-        auth_token = session.get(AuthToken, compute_digest(token))
+    query = select(AuthToken.user_id).where(AuthToken.token_digest == compute_digest(token))
+    with get_engine().begin() as connection:
+        auth_token = connection.execute(query).one_or_none()
     if auth_token is None:
         raise ApiError(401, "invalid_token", "The bearer token is unknown or revoked.")
     if auth_token.user_id is None:
         raise AccountDeletedError
-    return auth_token.user_id
+    user_id: UUID = auth_token.user_id
+    return user_id
 
 
 def revoke_token(token: str) -> None:

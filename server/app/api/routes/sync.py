@@ -5,14 +5,16 @@ from pydantic_core import to_json
 
 from app.api.dependencies import CurrentUserId
 from app.api.error_handlers import describe_errors
+from app.api.push_route import PushRoute
 from app.schemas.fields import INITIAL_CURSOR, Cursor, RecordId
 from app.schemas.sync import PullResponse, PushRequest, PushResponse, RejectedRecord
 from app.services import pull, push
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+push_router = APIRouter(tags=["sync"], route_class=PushRoute)
+pull_router = APIRouter(tags=["sync"])
 
 
-@router.post("/push", responses=describe_errors(400, 401, 413, 422))
+@push_router.post("/sync/push", responses=describe_errors(400, 401, 413, 422))
 def push_records(user_id: CurrentUserId, body: PushRequest) -> PushResponse:
     valid_records = []
     rejected_records = []
@@ -25,7 +27,7 @@ def push_records(user_id: CurrentUserId, body: PushRequest) -> PushResponse:
     return PushResponse(rejected_records=rejected_records)
 
 
-@router.get("/pull", response_model=PullResponse, responses=describe_errors(401, 422))
+@pull_router.get("/sync/pull", response_model=PullResponse, responses=describe_errors(401, 422))
 def pull_records(
     user_id: CurrentUserId,
     since: Cursor | None = None,
