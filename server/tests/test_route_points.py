@@ -104,3 +104,12 @@ def test_restored_workday_takes_its_points_again_in_the_same_push(api):
     api.push_records(build_point(), build_record("workday", version=2))
 
     assert api.pull_records(workdayId="id-1") == [build_point()]
+
+
+def test_route_can_mix_known_and_unknown_speeds(api):
+    speeds = [None, 0, 12.5]
+    points = [build_point(index=index, speedMps=speed) for index, speed in enumerate(speeds)]
+
+    api.push_records(*points)
+
+    assert api.pull_records(workdayId="id-1") == points

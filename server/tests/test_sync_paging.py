@@ -110,7 +110,7 @@ def test_page_is_gzipped(api):
     [
         {"limit": 0},
         {"limit": 5001},
-        {"since": "yesterday"},
+        {"since": 1714554000000},
         {"since": "2024-05-01T09:00:00"},
         {"since": "0001-01-01T00:00:00+14:00"},
         {"workdayId": "a\x00b"},

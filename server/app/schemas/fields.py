@@ -16,6 +16,7 @@ from pydantic_core import PydanticCustomError, core_schema
 ID_PATTERN = r"^[A-Za-z0-9_.:-]+$"
 _TEXT_PATTERN = r"^[^\x00]*$"
 _DATE_PATTERN = r"^\d{4}-\d\d-\d\d$"
+_CURSOR_PATTERN = r"^\d{4}-\d\d-\d\dT"
 # Millisecond precision, as on the phone, and an offset that PostgreSQL accepts.
 _INSTANT_PATTERN = r"^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,3}0*)?(Z|[+-](0\d|1[0-4]):\d\d)$"
 
@@ -75,5 +76,6 @@ Instant = Annotated[
 Cursor = Annotated[
     AwareDatetime,
     Field(ge=INITIAL_CURSOR, lt=MAX_INSTANT),
+    _require_string(_CURSOR_PATTERN),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
