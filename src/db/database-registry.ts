@@ -1,7 +1,7 @@
 import type { Clock } from '@/services/clock';
 import type { SqlDriver } from '@/services/sql-driver';
 
-import { openDatabase, type Database } from './database';
+import { type Database, openDatabase } from './database';
 
 /** Shares one connection per user between the screens and the location task. */
 export interface DatabaseRegistry {

@@ -15,10 +15,14 @@ export interface Reader {
   currentTime: number;
 }
 
-export interface Transaction extends Reader {
-  /** Reported to subscribers after the commit. */
+/** What a transaction changed. Subscribers receive it after the commit. */
+export interface Changes {
   changedTables: Set<TableName>;
+  /** The tables in which records were marked for sync. */
+  dirtyTables: Set<TableName>;
 }
+
+export type Transaction = Reader & Changes;
 
 /**
  * One user's SQLite file. Reads and writes share one queue, so a read sees a consistent state and
@@ -28,7 +32,7 @@ export interface Transaction extends Reader {
 export interface Database {
   read<Result>(operation: (reader: Reader) => Promise<Result>): Promise<Result>;
   write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  subscribe(listener: (changedTables: ReadonlySet<TableName>) => void): () => void;
+  subscribe(listener: (changes: Changes) => void): () => void;
   close(): Promise<void>;
 }
 
@@ -36,13 +40,15 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
   await applyMigrations(connection);
 
   const enqueue = createSerialQueue();
-  const commitEmitter = createEmitter<ReadonlySet<TableName>>();
+  const commitEmitter = createEmitter<Changes>();
   const sql = drizzle(
     async (statement, parameters, method) => {
       const rows = await connection.executeStatement(statement, parameters as SqlValue[]);
       // For `get`, drizzle expects the single row, or undefined, in `rows`.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // `casing` takes effect only in the third parameter, after the unused batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 
@@ -50,11 +56,11 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
     read: (operation) => enqueue(() => operation({ sql, currentTime: clock.getTime() })),
     write: (operation) =>
       enqueue(async () => {
-        const changedTables = new Set<TableName>();
+        const changes: Changes = { changedTables: new Set(), dirtyTables: new Set() };
         const result = await runInTransaction(connection, () =>
-          operation({ sql, currentTime: clock.getTime(), changedTables }),
+          operation({ sql, currentTime: clock.getTime(), ...changes }),
         );
-        if (changedTables.size > 0) commitEmitter.emit(changedTables);
+        if (changes.changedTables.size > 0) commitEmitter.emit(changes);
         return result;
       }),
     subscribe: commitEmitter.subscribe,

@@ -58,4 +58,5 @@ async function markDirty(
       },
     });
   transaction.changedTables.add(tableName).add('sync_state');
+  transaction.dirtyTables.add(tableName);
 }

@@ -1,12 +1,12 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 
 import { splitIntoChunks } from '@/lib/collections';
 
 import type { Transaction } from './database';
-import { routePoints, syncStates, type RoutePoint } from './schema';
+import { pendingRoutes, type RoutePoint, routePoints, syncStates } from './schema';
 
 /** Keeps a multi-row insert below SQLite's limit of 32,766 bound variables. */
-export const INSERT_CHUNK_SIZE = 1000;
+const INSERT_CHUNK_SIZE = 1000;
 
 /** Returns the point's sync id. Within a workday, ids sort in time order. */
 export function getRoutePointId(point: Pick<RoutePoint, 'workdayId' | 'recordedAt'>): string {
@@ -30,6 +30,20 @@ export async function saveRoutePoints(
     );
   }
   transaction.changedTables.add('route_point').add('sync_state');
+  transaction.dirtyTables.add('route_point');
+}
+
+/** Marks stored points for another push: those of `workdayId`, or all of them. */
+export async function markRoutePointsDirty(
+  transaction: Transaction,
+  workdayId?: string,
+): Promise<void> {
+  // The id expression mirrors `getRoutePointId`.
+  await transaction.sql.run(sql`
+    insert or ignore into sync_state (table_name, record_id, updated_at, dirty)
+    select 'route_point', workday_id || ':' || recorded_at, recorded_at, 1 from route_point
+    where ${workdayId === undefined ? sql`1` : sql`workday_id = ${workdayId}`}`);
+  transaction.changedTables.add('sync_state');
 }
 
 /** Points have no tombstones: the workday's tombstone deletes them everywhere. */
@@ -45,5 +59,6 @@ export async function deleteRoutePoints(
       between(syncStates.recordId, `${workdayId}:`, `${workdayId};`),
     ),
   );
-  transaction.changedTables.add('route_point').add('sync_state');
+  await transaction.sql.delete(pendingRoutes).where(eq(pendingRoutes.workdayId, workdayId));
+  transaction.changedTables.add('route_point').add('sync_state').add('pending_route');
 }

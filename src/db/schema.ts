@@ -183,6 +183,11 @@ export const syncStates = sqliteTable(
   ],
 );
 
+/** The workdays whose route points are still to be downloaded. Not synced. */
+export const pendingRoutes = sqliteTable('pending_route', {
+  workdayId: text().primaryKey(),
+});
+
 /** Values that are not synced but must commit together with records, such as the pull cursor. */
 export const localValues = sqliteTable('local_value', {
   key: text().primaryKey(),

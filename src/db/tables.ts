@@ -16,6 +16,7 @@ export const RECORD_TABLES = {
 
 export type RecordTableName = keyof typeof RECORD_TABLES;
 export type RecordOf<Name extends RecordTableName> = (typeof RECORD_TABLES)[Name]['$inferSelect'];
-export type TableName = RecordTableName | 'route_point' | 'sync_state' | 'local_value';
+export type TableName =
+  RecordTableName | 'route_point' | 'sync_state' | 'local_value' | 'pending_route';
 
 export const RECORD_TABLE_NAMES = Object.keys(RECORD_TABLES) as RecordTableName[];

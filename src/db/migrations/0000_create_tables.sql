@@ -67,6 +67,10 @@ CREATE TABLE `maintenance_record` (
 CREATE INDEX `maintenance_record_item_id` ON `maintenance_record` (`item_id`,`date`,`odometer_read_at`);--> statement-breakpoint
 CREATE INDEX `maintenance_record_odometer_read_at` ON `maintenance_record` (`odometer_read_at`);--> statement-breakpoint
 CREATE INDEX `maintenance_record_entry_id` ON `maintenance_record` (`entry_id`);--> statement-breakpoint
+CREATE TABLE `pending_route` (
+	`workday_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`id` text PRIMARY KEY NOT NULL,
 	`currency` text NOT NULL,

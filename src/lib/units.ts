@@ -1,0 +1,11 @@
+export type DistanceUnit = 'km' | 'mi';
+
+const KM_PER_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
+
+export function convertKmToUnit(distanceKm: number, unit: DistanceUnit): number {
+  return distanceKm / KM_PER_UNIT[unit];
+}
+
+export function convertUnitToKm(distance: number, unit: DistanceUnit): number {
+  return distance * KM_PER_UNIT[unit];
+}

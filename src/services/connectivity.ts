@@ -1,0 +1,3 @@
+import type { ReadonlyStore } from '@/lib/store';
+
+export type Connectivity = ReadonlyStore<{ isOnline: boolean }>;
