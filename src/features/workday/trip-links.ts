@@ -1,0 +1,57 @@
+import { between, desc, eq, lte, or } from 'drizzle-orm';
+
+import type { Reader, Transaction } from '@/db/database';
+import { saveRecord } from '@/db/records';
+import { cargoTrips, type Workday, workdays } from '@/db/schema';
+import { getLocalDate, type IsoDate } from '@/lib/dates';
+
+/** Returns the date that a load counts on: that of the workday it falls in, or else its own. */
+export async function resolveTripDate(reader: Reader, loadAt: number): Promise<IsoDate> {
+  return (await findWorkdayAt(reader, loadAt))?.date ?? getLocalDate(loadAt);
+}
+
+/** Returns the workday that contains the loading time, or else the first one on the trip's date. */
+export async function resolveTripWorkdayId(
+  reader: Reader,
+  trip: { loadAt: number; date: IsoDate },
+): Promise<string | null> {
+  const containingWorkday = await findWorkdayAt(reader, trip.loadAt);
+  if (containingWorkday) return containingWorkday.id;
+  const [firstWorkday] = await reader.sql
+    .select({ id: workdays.id })
+    .from(workdays)
+    .where(eq(workdays.date, trip.date))
+    .orderBy(workdays.startedAt)
+    .limit(1);
+  return firstWorkday?.id ?? null;
+}
+
+/** Updates the links of the trips that a saved or deleted workday affects. No date changes. */
+export async function relinkTrips(transaction: Transaction, workday: Workday): Promise<void> {
+  const trips = await transaction.sql
+    .select()
+    .from(cargoTrips)
+    .where(
+      or(
+        eq(cargoTrips.workdayId, workday.id),
+        eq(cargoTrips.date, workday.date),
+        between(cargoTrips.loadAt, workday.startedAt, workday.endedAt ?? transaction.currentTime),
+      ),
+    );
+  for (const trip of trips) {
+    const workdayId = await resolveTripWorkdayId(transaction, trip);
+    if (workdayId !== trip.workdayId) {
+      await saveRecord(transaction, 'cargo_trip', { ...trip, workdayId });
+    }
+  }
+}
+
+async function findWorkdayAt(reader: Reader, time: number): Promise<Workday | null> {
+  const [workday] = await reader.sql
+    .select()
+    .from(workdays)
+    .where(lte(workdays.startedAt, time))
+    .orderBy(desc(workdays.startedAt))
+    .limit(1);
+  return workday && time <= (workday.endedAt ?? reader.currentTime) ? workday : null;
+}
