@@ -109,7 +109,7 @@ export function addWorkday(history: History, options: WorkdayOptions): void {
   if (random() < 0.7) addExpense('tolls', pickNumber(80, 290) * 10, 'card', 'Bridge, both ways');
   if (random() < 0.6) addExpense('meals', pickNumber(900, 2_200), 'cash');
   if (random() < 0.12) addExpense('parking', pickNumber(6, 18) * 100, 'cash');
-  if (daysAgo % 28 === 1) addExpense('insurance', 31_000, 'transfer');
+  if (daysAgo % 28 === 8) addExpense('insurance', 31_000, 'transfer');
   for (let index = 0; isHeavy && index < 6; index += 1)
     addExpense('tolls', pickNumber(150, 600), 'card');
 

@@ -11,8 +11,8 @@ export type AmountInputResult = { amountCents: number } | { error: AmountInputEr
 const CURRENCY_PATTERN = new RegExp(
   [
     ...CURRENCY_CODES,
-    '(?:[a-z]{1,2})?[$¥]',
-    '[£¢֏฿\\u20a0-\\u20c0원円元]',
+    '(?:[a-z]{1,2})?[$¥]|[$][a-z]{2}',
+    '[£֏฿\\u20a0-\\u20c0원円元]',
     '(?:kr|fr|rs|rp|rm|zł|kč|ft|lei|лв|руб|грн|tl|r|s/)\\.?',
     'dollars?|euros?|pounds?|won|yen',
   ].join('|'),

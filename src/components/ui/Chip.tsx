@@ -56,10 +56,19 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function Badge({ label, color }: { label: string; color: ColorName }): ReactNode {
+export function Badge({
+  label,
+  color,
+  icon,
+}: {
+  label: string;
+  color: ColorName;
+  icon?: IconName;
+}): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: applyOpacity(colors[color], 0.12) }]}>
+      {icon && <Icon name={icon} color={color} size={SIZES.smallIcon} />}
       <AppText variant="smallLabel" color={color}>
         {label}
       </AppText>
@@ -83,5 +92,12 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chipLabel: { flexShrink: 1 },
-  badge: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs, borderRadius: RADII.pill },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.pill,
+  },
 });

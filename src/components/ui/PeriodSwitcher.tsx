@@ -17,6 +17,8 @@ interface PeriodSwitcherProps {
   unit: 'month' | 'year';
   /** The first date of the period. */
   startDate: IsoDate;
+  /** The period whose data is still on screen while this one loads. The title names it. */
+  shownPeriod?: { unit?: 'month' | 'year'; startDate: IsoDate };
   onChange: (startDate: IsoDate) => void;
 }
 
@@ -30,7 +32,12 @@ export function useSelectedMonth(): [month: IsoDate, setMonth: (month: IsoDate) 
   ];
 }
 
-export function PeriodSwitcher({ unit, startDate, onChange }: PeriodSwitcherProps): ReactNode {
+export function PeriodSwitcher({
+  unit,
+  startDate,
+  shownPeriod,
+  onChange,
+}: PeriodSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const currentStartDate = getPeriodRange(useToday(), unit).startDate;
@@ -43,7 +50,10 @@ export function PeriodSwitcher({ unit, startDate, onChange }: PeriodSwitcherProp
       />
       <Row fills wraps style={styles.center}>
         <AppText variant="heading" role="heading" aria-live="polite" style={styles.title}>
-          {formatDate(startDate, unit === 'month' ? 'monthYear' : 'year')}
+          {formatDate(
+            shownPeriod?.startDate ?? startDate,
+            (shownPeriod?.unit ?? unit) === 'month' ? 'monthYear' : 'year',
+          )}
         </AppText>
         {startDate !== currentStartDate && (
           <Touchable
@@ -51,7 +61,11 @@ export function PeriodSwitcher({ unit, startDate, onChange }: PeriodSwitcherProp
             onPress={() => onChange(currentStartDate)}
             style={styles.todayButton}
           >
-            <Badge label={t('common.today')} color="accent" />
+            <Badge
+              label={t('common.today')}
+              color="accent"
+              icon={startDate > currentStartDate ? 'arrow-undo' : 'arrow-redo'}
+            />
           </Touchable>
         )}
       </Row>

@@ -7,9 +7,6 @@ import { useTheme } from '@/theme/theme-context';
 import { FitText } from './FitText';
 import { Column, Row } from './layout';
 
-/** Shown for a figure that cannot be computed. */
-export const NO_VALUE = '–';
-
 export interface Stat {
   label: string;
   value: string;

@@ -47,6 +47,9 @@ export const units = {
 
 export const totals = {
   net: 'Net',
+  loss: 'Loss',
+  perHour: '{{amount}} per hour',
+  perDistance: '{{amount}} per {{unit}}',
   income: 'Income',
   expenses: 'Expenses',
   distance: 'Distance',

@@ -42,7 +42,6 @@ export const money = {
       deleteMessage: 'The service record stays, but no longer counts as an expense.',
     },
   },
-  loss: 'Loss',
   filteredBy: 'Only {{category}}',
   clearFilter: 'Show all categories',
   emptyTitle: 'Nothing this month',
@@ -94,8 +93,6 @@ export const statistics = {
   title: 'Statistics',
   period: 'Period',
   units: { month: 'Monthly', year: 'Yearly' },
-  perHour: 'Per hour',
-  perDistance: 'Per {{unit}}',
   change: {
     up: '{{amount}} more than {{period}}',
     down: '{{amount}} less than {{period}}',

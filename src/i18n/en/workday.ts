@@ -32,7 +32,7 @@ export const home = {
       message: 'The route appears here when that phone syncs.',
     },
   },
-  service: { overdue: '{{name}}: overdue', dueSoon: '{{name}}: due soon' },
+  service: '{{name}} service',
 };
 
 export const location = {
@@ -133,8 +133,6 @@ export const workday = {
 
 export const report = {
   net: 'Net for the day',
-  perHour: '{{amount}} per hour',
-  perDistance: '{{amount}} per {{unit}}',
   loaded: 'Loaded',
   stopped: 'Stopped',
   stop: 'Stop {{number}} · {{duration}}',

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { NO_VALUE, StatRow } from '@/components/ui/StatRow';
+import { StatRow } from '@/components/ui/StatRow';
 import { RoutePlaceholder } from '@/features/route/components/RouteCard';
 import { getDurationMs } from '@/features/route/route-analysis';
 import { listRouteNotes } from '@/features/route/route-notes';
@@ -18,6 +18,8 @@ import { sumBy } from '@/lib/collections';
 import type { DailyReport } from '../daily-report';
 import { ReportRoute } from './ReportRoute';
 import { WorkdayList } from './WorkdayList';
+
+const NO_VALUE = '–';
 
 /** The day's route, times, distance and stops. */
 export function DrivingSection({

@@ -16,7 +16,8 @@ import { useToday } from '@/services/time-hooks';
 
 import { DrivingSection } from '../components/DrivingSection';
 import { EntrySection, TripSection } from '../components/RecordSections';
-import { ReportSummaryCard } from '../components/ReportSummaryCard';
+import { ShiftChip } from '@/features/schedule/components/ShiftChip';
+import { NetCard } from '@/features/totals/NetCard';
 import { WorkdaySheet } from '../components/WorkdaySheet';
 import { DAILY_REPORT_TABLES, loadDailyReport } from '../daily-report';
 
@@ -56,7 +57,12 @@ export function DailyReportScreen({ route }: ScreenProps<'DailyReport'>): ReactN
         {(data) => (
           <>
             <RestoreBanner />
-            <ReportSummaryCard report={data} />
+            <NetCard
+              title={t('report.net')}
+              totals={data.totals}
+              trailing={<ShiftChip day={data} isCompact />}
+              showsRates
+            />
             <DrivingSection report={data} isFuture={date > today} />
             <TripSection report={data} />
             <EntrySection report={data} />

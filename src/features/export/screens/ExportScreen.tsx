@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { NetCard } from '@/features/totals/NetCard';
 import { StackHeader } from '@/components/ui/headers';
 import { Row } from '@/components/ui/layout';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
@@ -57,10 +57,9 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
       return <Banner tone="info" message={t('exporting.rangeErrors.empty')} />;
     const stats = getTotalsStats(rangeTotals, formatter);
     return (
-      <Card tone="hero">
-        <StatRow stats={[stats.income, stats.expenses, stats.net]} />
-        <StatRow stats={[stats.daysWorked, stats.distance, stats.cargoTrips]} />
-      </Card>
+      <NetCard title={t('totals.net')} totals={rangeTotals}>
+        <StatRow stats={[stats.distance, stats.daysWorked]} />
+      </NetCard>
     );
   }
 

@@ -59,7 +59,7 @@ export function Shortcuts({ today }: { today: CalendarDay }): ReactNode {
         <ListRow
           icon={getItemIcon(mostUrgent.item.id)}
           iconColor={URGENCY_COLORS[limit.urgency]}
-          title={t(`home.service.${limit.urgency}`, { name: mostUrgent.item.name })}
+          title={t('home.service', { name: mostUrgent.item.name })}
           subtitle={describeLimit(limit, formatter)}
           onPress={() => navigation.navigate('MaintenanceItem', { itemId: mostUrgent.item.id })}
         />

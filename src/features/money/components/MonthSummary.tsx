@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card, HeadingRow } from '@/components/ui/Card';
-import { Badge, Chip } from '@/components/ui/Chip';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { StatRow } from '@/components/ui/StatRow';
 import { Touchable } from '@/components/ui/Touchable';
-import { NetFigure } from '@/features/totals/NetFigure';
-import { getTotalsStats } from '@/features/totals/stats';
+import { NetCard } from '@/features/totals/NetCard';
 import { useFormatter } from '@/i18n/formatter-context';
 import { SIZES, SPACING } from '@/theme/tokens';
 
@@ -36,7 +34,6 @@ export function MonthSummary({
 }: MonthSummaryProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const stats = getTotalsStats(totals, formatter);
   const largestCents = Math.max(...categoryTotals.map((total) => total.amountCents));
   // Hiding the other categories brings the filtered entries into view.
   const shownTotals = filter
@@ -45,16 +42,7 @@ export function MonthSummary({
 
   return (
     <>
-      <Card tone="hero">
-        <Column>
-          <HeadingRow
-            title={t('totals.net')}
-            trailing={totals.netCents < 0 && <Badge label={t('money.loss')} color="expense" />}
-          />
-          <NetFigure label={t('totals.net')} netCents={totals.netCents} />
-        </Column>
-        <StatRow stats={[stats.income, stats.expenses]} />
-      </Card>
+      <NetCard title={t('totals.net')} totals={totals} />
       {shownTotals.length > 0 && (
         <Card style={styles.categoryCard}>
           {shownTotals.map((total) => (

@@ -74,7 +74,12 @@ export function MoneyScreen(): ReactNode {
             ListHeaderComponent={
               <Column gap="md">
                 <RestoreBanner />
-                <PeriodSwitcher unit="month" startDate={moneyMonth.startDate} onChange={setMonth} />
+                <PeriodSwitcher
+                  unit="month"
+                  startDate={month}
+                  shownPeriod={moneyMonth}
+                  onChange={setMonth}
+                />
                 <MonthSummary month={moneyMonth} filter={filter} onFilterChange={setFilter} />
               </Column>
             }

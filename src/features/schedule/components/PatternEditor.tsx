@@ -71,7 +71,7 @@ export function PatternEditor({ pattern, error, onChange }: PatternEditorProps):
           </Column>
         )}
         {pattern.map((type, index) => {
-          const { icon, color, fill } = getShiftStyle(type);
+          const { icon, color, fill, border } = getShiftStyle(type);
           const isSelected = index === selectedIndex;
           return (
             <Touchable
@@ -83,7 +83,7 @@ export function PatternEditor({ pattern, error, onChange }: PatternEditorProps):
               onPress={() => setTappedIndex(isSelected ? null : index)}
               style={[
                 styles.tile,
-                { backgroundColor: colors[fill], borderColor: colors[isSelected ? color : fill] },
+                { backgroundColor: colors[fill], borderColor: colors[isSelected ? color : border] },
               ]}
             >
               <Icon name={icon} color={color} size={SIZES.smallIcon} />
@@ -124,7 +124,8 @@ export function PatternEditor({ pattern, error, onChange }: PatternEditorProps):
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
+  // Seven tiles fit in a row of a 390-point screen.
+  card: { gap: SPACING.sm, padding: SPACING.md },
   tiles: { minHeight: SIZES.control },
   tile: {
     width: SIZES.touchTarget,

@@ -33,9 +33,9 @@ export function ShiftTypePicker({
   return (
     <Row role={isRadioGroup ? 'radiogroup' : 'group'} aria-label={label}>
       {SHIFT_TYPES.map((type) => {
-        const { icon, color, fill } = getShiftStyle(type);
+        const { icon, color, fill, border } = getShiftStyle(type);
         const isSelected = type === selectedType;
-        const restingBorder = type === 'off' ? 'inset' : fill;
+
         return (
           <Touchable
             key={type}
@@ -50,7 +50,7 @@ export function ShiftTypePicker({
               isLarge && styles.largeOption,
               {
                 backgroundColor: colors[fill],
-                borderColor: colors[isSelected ? color : restingBorder],
+                borderColor: colors[isSelected ? color : border],
               },
             ]}
           >

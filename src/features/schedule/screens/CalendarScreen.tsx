@@ -124,7 +124,7 @@ export function CalendarScreen(): ReactNode {
       }
       footer={fillType && <FillModeBar type={fillType} fillMode={fillMode} />}
     >
-      <PeriodSwitcher unit="month" startDate={query.data?.startDate ?? month} onChange={setMonth} />
+      <PeriodSwitcher unit="month" startDate={month} shownPeriod={query.data} onChange={setMonth} />
       <QueryView query={query}>{renderMonth}</QueryView>
       {openDay && <DaySheet key={openDay.date} day={openDay} onClose={() => setOpenDate(null)} />}
     </Screen>

@@ -48,7 +48,7 @@ export function DistanceChart({ statistics }: { statistics: Statistics }): React
           <VictoryArea
             key="area"
             data={points}
-            style={{ data: { fill: colors.accent, fillOpacity: 0.16 } }}
+            style={{ data: { fill: colors.accent, fillOpacity: 0.16, strokeWidth: 0 } }}
           />,
           <VictoryLine
             key="line"

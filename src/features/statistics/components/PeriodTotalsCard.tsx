@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Divider, Row } from '@/components/ui/layout';
-import { NO_VALUE, StatRow } from '@/components/ui/StatRow';
+import { Column, Row } from '@/components/ui/layout';
+import { StatRow } from '@/components/ui/StatRow';
+import { NetCard } from '@/features/totals/NetCard';
 import { getNetColor, getTotalsStats } from '@/features/totals/stats';
-import { computeNetPerDistance, computeNetPerHour, hasRecords } from '@/features/totals/totals';
+import { hasRecords } from '@/features/totals/totals';
 import { useFormatter } from '@/i18n/formatter-context';
 import { getPeriodRange } from '@/lib/dates';
 import { SIZES } from '@/theme/tokens';
@@ -19,28 +19,12 @@ const TREND_ICONS = { up: 'trending-up', down: 'trending-down', same: 'remove' }
 export function PeriodTotalsCard({ statistics }: { statistics: Statistics }): ReactNode {
   const { totals } = statistics;
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { distanceUnit } = formatter;
-  const stats = getTotalsStats(totals, formatter);
-  const formatRate = (cents: number | null): string =>
-    cents === null ? NO_VALUE : formatter.formatMoneyRate(cents);
+  const stats = getTotalsStats(totals, useFormatter());
   return (
-    <Card tone="hero">
-      <StatRow
-        stats={[
-          stats.net,
-          { label: t('statistics.perHour'), value: formatRate(computeNetPerHour(totals)) },
-          {
-            label: t('statistics.perDistance', { unit: t(`units.singular.${distanceUnit}`) }),
-            value: formatRate(computeNetPerDistance(totals, distanceUnit)),
-          },
-        ]}
-      />
-      <NetChange statistics={statistics} />
-      <Divider />
-      <StatRow stats={[stats.income, stats.expenses]} />
+    <NetCard title={t('totals.net')} totals={totals} showsRates>
       <StatRow stats={[stats.distance, stats.workingTime]} />
-    </Card>
+      <NetChange statistics={statistics} />
+    </NetCard>
   );
 }
 

@@ -77,7 +77,7 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
         getValueLabel={(value) => t(`statistics.units.${value}`)}
         onChange={setUnit}
       />
-      <PeriodSwitcher {...(query.data?.period ?? period)} onChange={setMonth} />
+      <PeriodSwitcher {...period} shownPeriod={query.data?.period} onChange={setMonth} />
       <QueryView query={query}>{renderStatistics}</QueryView>
     </Screen>
   );
