@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { SCENES } from './scenes';
 import { denseScene } from './scenes/dense-scene';
 import type { Scene } from './scenes/scene';
-import { test, type PhoneOptions } from './support/fixtures';
+import { type PhoneOptions, test } from './support/fixtures';
 import { waitUntilSettled } from './support/wait-until-settled';
 
 interface Variant {

@@ -43,7 +43,7 @@ export const accountScenes: Record<string, Scene> = {
     const history = generateDemoHistory();
     const account = await createAccount({ ...history, route_point: [] });
     const phone = await openPhone({ account, device: { isOnline: false } });
-    await expect(phone.getText('Restoring continues')).toBeVisible();
+    await expect(phone.getText('Restoring is paused')).toBeVisible();
     await capture(phone, 'restore-paused');
     await phone.updateDevice({ isOnline: true });
     await phone.tap(/^Yesterday/);

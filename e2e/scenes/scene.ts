@@ -1,6 +1,6 @@
-import type { History } from '../../dev/history/history';
 import { generateHistory } from '../../dev/history/generate-history';
-import { TODAY, type OpenPhone } from '../support/fixtures';
+import type { History } from '../../dev/history/history';
+import { type OpenPhone, TODAY } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 
 export interface SceneContext {

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  test as base,
-  expect,
   type BrowserContext,
   type BrowserContextOptions,
+  expect,
+  test as base,
 } from '@playwright/test';
 
-import { createApiClient, unwrapResponse, type ApiClient, type ApiSchemas } from '@/api/client';
+import { type ApiClient, type ApiSchemas, createApiClient, unwrapResponse } from '@/api/client';
 import { PREFERENCES_ID } from '@/db/schema';
 
 import type { History } from '../../dev/history/history';
@@ -18,7 +18,7 @@ import { Phone } from './phone';
 
 export const TODAY = '2027-01-14';
 
-const API_URL = `http://127.0.0.1:${TEST_PORTS.api}`;
+export const API_URL = `http://127.0.0.1:${TEST_PORTS.api}`;
 const SAFE_AREA_INSETS = { top: 44, bottom: 20 };
 /** Chromium logs every error status and aborted request, also those that the app handles. */
 const EXPECTED_CONSOLE_ERROR =

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
 import type { PreviewControls } from '../../dev/preview/preview-controls';
 import type { DeviceState } from '../../dev/stand-ins/simulated-device';
@@ -78,8 +78,11 @@ export class Phone {
   async setTime(label: string, hour: number, minute: number, period?: 'AM' | 'PM') {
     await this.tap(new RegExp(`^${label} time: `), 'toggle keyboard');
     const inputs = this.page.getByRole('dialog').getByRole('textbox');
-    await inputs.first().fill(String(hour));
-    await inputs.last().fill(String(minute));
+    for (const [index, value] of [hour, minute].entries()) {
+      // The input drops its leading zero on focus, which would cancel the selection of `fill`.
+      await inputs.nth(index).focus();
+      await inputs.nth(index).fill(String(value));
+    }
     if (period) await this.tap(period);
     await this.tap('Done');
   }

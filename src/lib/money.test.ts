@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatDecimalInput } from './decimal-input';
 import { AMOUNT_LIMIT_CENTS, createMoneyFormatter, parseAmountInput } from './money';

@@ -1,8 +1,11 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/ui/QueryScreen';
+import { Screen } from '@/components/ui/Screen';
+import { ErrorState } from '@/components/ui/states';
 import { useToast } from '@/components/ui/Toast';
 import type { Database } from '@/db/database';
 import { DatabaseContext } from '@/db/database-context';
@@ -43,7 +46,9 @@ function AccountScope({ account }: { account: Account }): ReactNode {
               ) : (
                 <SyncProvider>
                   <PreferencesProvider>
-                    <RootNavigator />
+                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                      <RootNavigator />
+                    </ErrorBoundary>
                   </PreferencesProvider>
                 </SyncProvider>
               )}
@@ -52,6 +57,15 @@ function AccountScope({ account }: { account: Account }): ReactNode {
         </DatabaseProvider>
       )}
     </QueryScreen>
+  );
+}
+
+/** A screen that fails to render must not close the app, which would end the recording. */
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <Screen>
+      <ErrorState onRetry={() => resetErrorBoundary()} />
+    </Screen>
   );
 }
 

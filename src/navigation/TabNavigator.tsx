@@ -60,7 +60,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[styles.tab, name === 'Maintenance' && styles.wideTab]}
           >
             <Icon name={icon} color={color} size={SIZES.largeIcon} />
             <FitText variant="micro" color={color} isCentered>
@@ -75,6 +75,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: SPACING.xs },
+  wideTab: { flex: 1.25 },
   tab: {
     flex: 1,
     minHeight: SIZES.tabBar,

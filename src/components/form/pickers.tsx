@@ -98,7 +98,8 @@ export function TimePicker(props: PickerProps<number>): ReactNode {
             setIsOpen(false);
             // An unchanged time keeps its seconds, and its offset in a repeated daylight-saving hour.
             if (hours === hour && minutes === minute) return;
-            props.onChange(getLocalTime(getLocalDate(props.value), hours, minutes));
+            // The picker can report midnight as hour 24, which must not move the date.
+            props.onChange(getLocalTime(getLocalDate(props.value), hours % 24, minutes));
           }}
         />
       )}

@@ -11,10 +11,10 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 
 const TONES = {
-  info: { color: 'accent', icon: 'information-circle' },
-  warning: { color: 'warning', icon: 'warning' },
-  error: { color: 'expense', icon: 'alert-circle' },
-} satisfies Record<string, { color: ColorName; icon: IconName }>;
+  info: { color: 'accent', fill: 'heroFill', icon: 'information-circle' },
+  warning: { color: 'warning', fill: 'warningFill', icon: 'warning' },
+  error: { color: 'expense', fill: 'errorFill', icon: 'alert-circle' },
+} satisfies Record<string, { color: ColorName; fill: ColorName; icon: IconName }>;
 
 interface BannerProps {
   tone: keyof typeof TONES;
@@ -26,10 +26,10 @@ interface BannerProps {
 
 export function Banner({ tone, title, message, icon, actions }: BannerProps): ReactNode {
   const { colors } = useTheme();
-  const { color } = TONES[tone];
+  const { color, fill } = TONES[tone];
   const colorStyle = {
-    backgroundColor: applyOpacity(colors[color], 0.08),
-    borderColor: applyOpacity(colors[color], 0.35),
+    backgroundColor: colors[fill],
+    borderColor: applyOpacity(colors[color], 0.28),
   };
   return (
     <View role={tone === 'info' ? undefined : 'alert'} style={[styles.banner, colorStyle]}>

@@ -85,12 +85,14 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={1}
+      style={[props.style, { backgroundColor: colors.backdrop }]}
       accessibilityLabel={t('common.close')}
     />
   );

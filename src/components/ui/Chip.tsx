@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { applyOpacity, type ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme-context';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
@@ -33,7 +32,7 @@ export function Chip(props: ChipProps): ReactNode {
       aria-label={props.accessibleName}
       style={[styles.chip, colorStyle]}
     >
-      <AppText variant="smallLabel" color={contentColor} style={styles.chipLabel}>
+      <AppText variant="smallLabel" color={contentColor} numberOfLines={1} style={styles.chipLabel}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} color={contentColor} size={SIZES.smallIcon} />}
@@ -56,18 +55,18 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function Badge({
-  label,
-  color,
-  icon,
-}: {
+const BADGE_FILLS = { accent: 'inset', warning: 'warningFill', expense: 'errorFill' } as const;
+
+interface BadgeProps {
   label: string;
-  color: ColorName;
+  color: keyof typeof BADGE_FILLS;
   icon?: IconName;
-}): ReactNode {
+}
+
+export function Badge({ label, color, icon }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, { backgroundColor: applyOpacity(colors[color], 0.12) }]}>
+    <View style={[styles.badge, { backgroundColor: colors[BADGE_FILLS[color]] }]}>
       {icon && <Icon name={icon} color={color} size={SIZES.smallIcon} />}
       <AppText variant="smallLabel" color={color}>
         {label}
@@ -76,11 +75,13 @@ export function Badge({
   );
 }
 
+const MAX_CHIP_WIDTH = 280;
+
 const styles = StyleSheet.create({
   chip: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: '100%',
+    maxWidth: MAX_CHIP_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

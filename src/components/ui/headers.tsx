@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/theme/tokens';
+import { SIZES, SPACING, TEXT_STYLES } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
@@ -19,17 +19,19 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactNode {
   return (
-    <Row style={styles.tabHeader}>
-      <Column fills>
-        <FitText variant="title" role="heading">
-          {title}
-        </FitText>
-        <AppText variant="caption" color="muted" numberOfLines={2} style={styles.subtitle}>
-          {subtitle}
-        </AppText>
-      </Column>
-      {children}
-    </Row>
+    <Column style={styles.tabHeader}>
+      <Row style={styles.titleRow}>
+        <Column fills>
+          <FitText variant="title" role="heading">
+            {title}
+          </FitText>
+        </Column>
+        {children}
+      </Row>
+      <AppText variant="caption" color="muted" style={styles.subtitle}>
+        {subtitle}
+      </AppText>
+    </Column>
   );
 }
 
@@ -60,8 +62,10 @@ export function StackHeader({ title, isForm, children }: StackHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  tabHeader: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
-  subtitle: { minHeight: SPACING.lg + SPACING.xxs },
+  tabHeader: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  titleRow: { minHeight: SIZES.touchTarget },
+  // Keeps its height while the text loads, so that the screen does not shift.
+  subtitle: { minHeight: TEXT_STYLES.caption.lineHeight, marginTop: -SPACING.xs },
   stackHeader: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   stackTitle: { flex: 1, textAlign: 'center' },
   action: { width: SIZES.touchTarget },

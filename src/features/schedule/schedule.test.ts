@@ -1,6 +1,6 @@
 import { addEntry, getReport } from '@test/actions';
 import { createTestPhone } from '@test/test-phone';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Settings } from 'luxon';
 
 import { SHIFT_TYPES } from '@/db/schema';

@@ -1,7 +1,7 @@
 import { addEntry, getReport } from '@test/actions';
 import { createTestFormatter } from '@test/fixtures';
 import { createTestPhone } from '@test/test-phone';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getSignedCents, loadMoneyMonth } from '@/features/money/money-month';
 import { sumBy } from '@/lib/collections';

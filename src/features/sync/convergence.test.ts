@@ -1,7 +1,7 @@
 import { addEntry, listRecords } from '@test/actions';
 import { NOW } from '@test/fixtures';
 import { createPhonePair, createTestPhone, syncInTurn, type TestPhone } from '@test/test-phone';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deleteRecord } from '@/db/records';
 import { HOUR_MS } from '@/lib/dates';

@@ -16,7 +16,7 @@ export const common = {
   yesterday: 'Yesterday',
   cannotUndo: 'This cannot be undone.',
   loadFailedTitle: 'Could not open your records',
-  loadFailedHint: 'Nothing was changed. Try again, or restart the app.',
+  loadFailedHint: 'Nothing is lost. Try again.',
   saveFailed: 'Could not save. Free up some storage on the phone and try again.',
   missingRecordTitle: 'This record was deleted',
   missingRecordHint: 'It may have been deleted on another phone.',

@@ -82,7 +82,7 @@ export const cargo = {
   tripCount_one: '1 trip in {{month}}',
   tripCount_other: '{{count}} trips in {{month}}',
   emptyTitle: 'No trips yet',
-  emptyHint: 'Log each load, and its pay is added to your earnings.',
+  emptyHint: 'Log a load, and its pay counts as income.',
   noMatchTitle: 'No matching trips',
   noMatchHint: 'Try another place, client or cargo type.',
   nothingOwedTitle: 'Nothing owed',
@@ -109,7 +109,7 @@ export const statistics = {
   expensesByCategory: 'Expenses by category',
   smallCategories: 'All others',
   empty: 'No records this period.',
-  emptyHint: 'Charts appear once you log a workday or some money.',
+  emptyHint: 'Log a workday or some money to see charts.',
   barSummary:
     'Bar chart. Income {{income}}, expenses {{expenses}}. The highest income was {{highest}}, {{bucket}}.',
   lineSummary: 'Line chart. Distance {{distance}}. The longest was {{highest}}, {{bucket}}.',

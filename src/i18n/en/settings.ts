@@ -69,8 +69,10 @@ export const sync = {
   uploadEverythingHint:
     'Needed only if records from this phone are missing elsewhere, such as after a server was restored. Nothing is duplicated.',
   restoring: 'Restoring your logbook',
-  restorePaused: 'Restoring continues when you are connected',
+  restorePaused: 'Restoring is paused',
   restoreProgress: '{{recordCount}} records so far. Totals are incomplete until it finishes.',
+  restorePausedHint:
+    'It continues when the server can be reached. Totals are incomplete until then.',
   rejectedTitle: 'Saved on this phone only',
   wholeRecord: 'record',
   problems: {
@@ -87,7 +89,7 @@ export const sync = {
     workday: 'Workday',
     route_point: 'Route point',
     cargo_trip: 'Cargo trip',
-    entry: 'Earning or expense',
+    entry: 'Entry',
     maintenance_item: 'Maintenance item',
     maintenance_record: 'Service record',
     export_file: 'Saved export',

@@ -8,7 +8,9 @@ import { QueryView } from '@/components/ui/states';
 import { useScreenQuery } from '@/db/query-hooks';
 import { DayExportFooter } from '@/features/export/components/DayExportFooter';
 import { createDayRouteLoader } from '@/features/route/day-route';
+import { ShiftChip } from '@/features/schedule/components/ShiftChip';
 import { RestoreBanner } from '@/features/sync/components/RestoreBanner';
+import { NetCard } from '@/features/totals/NetCard';
 import { hasRecords } from '@/features/totals/totals';
 import { useFormatter } from '@/i18n/formatter-context';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,8 +18,6 @@ import { useToday } from '@/services/time-hooks';
 
 import { DrivingSection } from '../components/DrivingSection';
 import { EntrySection, TripSection } from '../components/RecordSections';
-import { ShiftChip } from '@/features/schedule/components/ShiftChip';
-import { NetCard } from '@/features/totals/NetCard';
 import { WorkdaySheet } from '../components/WorkdaySheet';
 import { DAILY_REPORT_TABLES, loadDailyReport } from '../daily-report';
 

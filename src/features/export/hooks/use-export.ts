@@ -17,6 +17,7 @@ export interface Exporter {
   runningName: string | null;
   /** Set after a failure, until the next export starts. */
   failure: { error: unknown; retry: () => void } | null;
+  clearFailure: () => void;
 }
 
 export function useExportContext(): ExportContext {
@@ -55,5 +56,5 @@ export function useExporter(): Exporter {
     });
   }
 
-  return { startExport, runningName, failure };
+  return { startExport, runningName, failure, clearFailure: () => setFailure(null) };
 }

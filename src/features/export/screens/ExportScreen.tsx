@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { NetCard } from '@/features/totals/NetCard';
 import { StackHeader } from '@/components/ui/headers';
 import { Row } from '@/components/ui/layout';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
@@ -14,6 +13,7 @@ import { StatRow } from '@/components/ui/StatRow';
 import { useScreenQuery } from '@/db/query-hooks';
 import { RestoreBanner } from '@/features/sync/components/RestoreBanner';
 import { useRestoredRecordCount } from '@/features/sync/hooks/use-restore-progress';
+import { NetCard } from '@/features/totals/NetCard';
 import { getTotalsStats } from '@/features/totals/stats';
 import { EMPTY_TOTALS, hasRecords, type Totals } from '@/features/totals/totals';
 import { loadTotals, TOTALS_TABLES } from '@/features/totals/totals-repository';
@@ -83,7 +83,11 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
       <RangePicker
         range={range}
         error={rangeError ? t(`exporting.rangeErrors.${rangeError}`) : undefined}
-        onChange={setRange}
+        onChange={(newRange) => {
+          // Retry would export the previous range.
+          exporter.clearFailure();
+          setRange(newRange);
+        }}
       />
       {!rangeError && <QueryView query={query}>{renderTotals}</QueryView>}
       <Section title={t('exporting.csvTitle')}>

@@ -10,10 +10,12 @@ import { FinishPrompt } from '@/features/workday/components/FinishPrompt';
 import { useFinishWorkday } from '@/features/workday/hooks/use-finish-workday';
 import type { UnfinishedWorkday } from '@/features/workday/unfinished-workday';
 import { useServices } from '@/services/services-context';
+import { useTheme } from '@/theme/theme-context';
 import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
 export function FinishButton({ workday }: { workday: Workday }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { clock } = useServices();
   const { deviceId } = useSession();
   const confirm = useConfirm();
@@ -35,7 +37,7 @@ export function FinishButton({ workday }: { workday: Workday }): ReactNode {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { backgroundColor: colors.background }]}>
       <Button
         label={t('home.finish')}
         variant="inverse"
@@ -51,6 +53,7 @@ export function FinishButton({ workday }: { workday: Workday }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // Replaces the content's bottom padding, so that the gap above the button stays while scrolling.
+  container: { marginTop: -SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   button: { minHeight: SIZES.control + SPACING.md, borderRadius: RADII.card },
 });

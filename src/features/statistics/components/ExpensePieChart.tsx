@@ -16,7 +16,7 @@ import { LegendMark } from './LegendMark';
 
 const SIZE = 100;
 const MIN_LEGEND_WIDTH = 160;
-const SLICE_COLORS: ColorName[] = ['accent', 'nightShift', 'allShift', 'warning'];
+const SLICE_COLORS: ColorName[] = ['chartBlue', 'chartViolet', 'chartTeal', 'chartAmber'];
 
 export function ExpensePieChart({
   statistics: { expenseSlices, totals },

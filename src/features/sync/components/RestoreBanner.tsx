@@ -21,7 +21,11 @@ export function RestoreBanner(): ReactNode {
       tone={isPaused ? 'warning' : 'info'}
       icon="cloud-download-outline"
       title={isPaused ? t('sync.restorePaused') : t('sync.restoring')}
-      message={t('sync.restoreProgress', { recordCount: formatNumber(recordCount) })}
+      message={
+        isPaused
+          ? t('sync.restorePausedHint')
+          : t('sync.restoreProgress', { recordCount: formatNumber(recordCount) })
+      }
     />
   );
 }

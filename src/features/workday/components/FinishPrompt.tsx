@@ -37,8 +37,9 @@ export function FinishPrompt({ unfinishedWorkday, onClose }: FinishPromptProps):
   const suggestedChoices = (['lastPointTime', 'lastMovementTime'] as const).flatMap((name) => {
     const time = endTimes[name];
     if (time === null) return [];
+    const label = t(`workday.finishAt.${name}`, { time: formatTime(time, today) });
     return [
-      { value: time, label: t(`workday.finishAt.${name}`, { time: formatTime(time, today) }) },
+      { value: time, label, variant: name === 'lastPointTime' ? 'primary' : 'accent' } as const,
     ];
   });
 

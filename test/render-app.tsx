@@ -1,0 +1,22 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { App } from '@/App';
+
+import type { TestPhone } from './test-phone';
+
+/** Renders the whole app with React Native's components, and waits for Home. */
+export async function renderApp(phone: TestPhone) {
+  render(<App services={phone.services} routeRecorder={phone.recorder} />);
+  await screen.findByRole('button', { name: 'Settings' });
+}
+
+export async function tapButton(name: string | RegExp, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function bringToForeground() {
+  await act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+  );
+}
