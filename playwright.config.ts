@@ -26,7 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
-    { name: 'bench', testMatch: 'screen-timing.ts', timeout: 1_200_000 },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 1_200_000 },
   ],
   webServer: [
     {

@@ -62,6 +62,12 @@ test('keeps a German amount when it is saved again', async ({ openPhone }) => {
   await expect(phone.getFigure(/^Expenses: 84,35\s\$$/)).toBeVisible();
 });
 
+test('picks a date with one tap on the calendar', async ({ phone }) => {
+  await phone.tap('Add expense', /^Date: /);
+  await phone.page.getByTestId('react-native-paper-dates-day-2027-0-5').click();
+  await expect(phone.getButton('Date: Tuesday, January 5, 2027')).toBeVisible();
+});
+
 test('saves one entry on a double tap', async ({ phone }) => {
   await phone.tap('Add expense');
   await phone.fillFields({ Amount: '10' });

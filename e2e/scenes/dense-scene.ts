@@ -45,4 +45,8 @@ export const denseScene: Scene = async ({ openPhone, capture }) => {
   await phone.openTab('Home');
   await phone.tap('Add trip');
   await capture(phone, 'cargo-form');
+  await phone.tap(/^Loading date/);
+  await capture(phone, 'date-picker');
+  await phone.tap('Cancel', /^Loading time/);
+  await capture(phone, 'time-picker');
 };

@@ -49,6 +49,8 @@ export const workdayScenes: Record<string, Scene> = {
     await capture(phone, 'time-picker');
     await phone.tap('Cancel', /^Finished date/);
     await capture(phone, 'date-picker');
+    await phone.tap('Type instead');
+    await capture(phone, 'date-picker-typing');
     await phone.tap('Done', 'Delete workday');
     await capture(phone, 'delete-dialog');
     await phone.tap('Cancel', 'Close', 'Back');

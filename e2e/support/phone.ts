@@ -69,14 +69,14 @@ export class Phone {
 
   /** Types `text`, in the locale's numeric format, into the date picker of the field `label`. */
   async setDate(label: string, text: string) {
-    await this.tap(new RegExp(`^${label}: `), 'Type in date');
+    await this.tap(new RegExp(`^${label}: `), 'Type instead');
     await this.page.getByRole('dialog').getByRole('textbox').fill(text);
     await this.tap('Done');
   }
 
   /** Types a time into the picker of the field `label`. `period` applies to a 12-hour clock. */
   async setTime(label: string, hour: number, minute: number, period?: 'AM' | 'PM') {
-    await this.tap(new RegExp(`^${label} time: `), 'toggle keyboard');
+    await this.tap(new RegExp(`^${label} time: `), 'Type instead');
     const inputs = this.page.getByRole('dialog').getByRole('textbox');
     for (const [index, value] of [hour, minute].entries()) {
       // The input drops its leading zero on focus, which would cancel the selection of `fill`.

@@ -76,7 +76,7 @@ export function createDateFormatter(locale: LocaleSettings): DateFormatter {
     }).format(time + DateTime.fromMillis(time).offset * MINUTE_MS);
     const date = getLocalDate(time);
     const showsDate = contextDate !== undefined && date !== contextDate;
-    return showsDate ? `${formatDate(date, 'dayMonth')} ${timeOfDay}` : timeOfDay;
+    return showsDate ? `${formatDate(date, 'dayMonth')}, ${timeOfDay}` : timeOfDay;
   }
 
   return {

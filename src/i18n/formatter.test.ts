@@ -20,7 +20,7 @@ it('shows a calendar date unchanged west of UTC', () => {
 
 it('adds the date to a time on another day', () => {
   expect(createTestFormatter().formatTime(Date.parse('2026-06-01T06:30Z'), '2026-05-31')).toBe(
-    'Jun 1 06:30',
+    'Jun 1, 06:30',
   );
 });
 

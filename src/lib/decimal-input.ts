@@ -78,7 +78,8 @@ function stripUnit(text: string, unitPattern: RegExp): string {
   return text.replace(new RegExp(`^${unit} ?| ?${unit}$`, 'gi'), '');
 }
 
-function normalizeCharacters(text: string): string {
+/** Maps any script’s digits, separators, dashes and spaces to ASCII. */
+export function normalizeCharacters(text: string): string {
   return text
     .replace(/[’‘`´ʼ]/g, "'")
     .replace(/[²³¹]/g, '?') // NFKC would turn a superscript into a digit.

@@ -1,5 +1,6 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
@@ -8,6 +9,18 @@ import { useServices } from '@/services/services-context';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import { createPaperTheme } from './library-themes';
 import { type Appearance, storedAppearance, ThemeContext } from './theme-context';
+
+/** Paper's default icon is announced to screen readers as an image without a name. */
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, color, size }) => (
+    <MaterialCommunityIcons
+      name={name as keyof typeof MaterialCommunityIcons.glyphMap}
+      color={color}
+      size={size}
+      aria-hidden
+    />
+  ),
+};
 
 interface ThemeProviderProps {
   initialAppearance: Appearance;
@@ -37,7 +50,7 @@ export function ThemeProvider({ initialAppearance, children }: ThemeProviderProp
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme}>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
         {children}
       </PaperProvider>

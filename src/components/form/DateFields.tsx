@@ -8,9 +8,10 @@ import { getLocalDate, getLocalTime, getLocalTimeOfDay, type IsoDate } from '@/l
 import { useToday } from '@/services/time-hooks';
 
 import { Row } from '../ui/layout';
+import { DatePicker } from './DatePicker';
 import { Field } from './Field';
-import { DatePicker, TimePicker } from './pickers';
 import type { FieldBinding } from './TextField';
+import { TimePicker } from './TimePicker';
 
 export function DateField<Values extends FieldValues>(
   props: FieldBinding<Values, IsoDate> & { onChange?: (date: IsoDate) => void },

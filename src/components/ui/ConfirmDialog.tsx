@@ -1,14 +1,13 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { createRequiredContext } from '@/lib/required-context';
-import { useTheme } from '@/theme/theme-context';
-import { RADII, SIZES, SPACING } from '@/theme/tokens';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
+import { DialogFrame } from './DialogFrame';
 import { type IconName, IconTile } from './Icon';
 import { Column } from './layout';
 
@@ -62,52 +61,30 @@ export function ConfirmDialog<const Choice>(
 ): ReactNode {
   const { title, message, icon, choices, onClose } = props;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <Portal>
-      <Dialog
-        visible
-        onDismiss={() => onClose(null)}
-        style={[styles.dialog, { borderColor: colors.border }]}
-      >
-        <ScrollView role="alertdialog" aria-label={title} style={styles.scrollView}>
-          <Column gap="sm" style={styles.content}>
-            {icon && <IconTile name={icon} size={SIZES.control} />}
-            <AppText variant="metric" role="heading">
-              {title}
-            </AppText>
-            <AppText color="muted" style={styles.message}>
-              {message}
-            </AppText>
-            {choices.map(({ value, label, variant }) => (
-              <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
-            ))}
-            <Button
-              label={props.cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              onPress={() => onClose(null)}
-            />
-          </Column>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <DialogFrame label={title} role="alertdialog" onDismiss={() => onClose(null)}>
+      <Column gap="sm" style={styles.content}>
+        {icon && <IconTile name={icon} size={SIZES.control} />}
+        <AppText variant="metric" role="heading">
+          {title}
+        </AppText>
+        <AppText color="muted" style={styles.message}>
+          {message}
+        </AppText>
+        {choices.map(({ value, label, variant }) => (
+          <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
+        ))}
+        <Button
+          label={props.cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          onPress={() => onClose(null)}
+        />
+      </Column>
+    </DialogFrame>
   );
 }
 
-const MAX_DIALOG_WIDTH = 360;
-
 const styles = StyleSheet.create({
-  dialog: {
-    width: '88%',
-    maxWidth: MAX_DIALOG_WIDTH,
-    maxHeight: '94%',
-    marginHorizontal: 0,
-    alignSelf: 'center',
-    borderRadius: RADII.sheet,
-    borderWidth: 1,
-  },
-  // Paper gives a dialog's first child a top margin, which the content's padding replaces.
-  scrollView: { marginTop: 0 },
   content: { padding: SPACING.xl },
   message: { marginBottom: SPACING.md },
 });

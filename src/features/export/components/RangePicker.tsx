@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DatePicker } from '@/components/form/DatePicker';
 import { Field } from '@/components/form/Field';
-import { DatePicker } from '@/components/form/pickers';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/layout';
 import { useFormatter } from '@/i18n/formatter-context';

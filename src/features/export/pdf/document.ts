@@ -25,6 +25,7 @@ const LETTER_REGIONS = [
 ];
 
 const STYLES = new Html(`
+  @page { @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
   * { box-sizing: border-box; }
   body { margin: 0; color: ${PRINT_COLORS.text};
     font: 8.5pt/1.25 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; }
@@ -62,6 +63,8 @@ interface TableOptions<Row> {
   rows: Row[];
   /** The cells of a bold last row. */
   totalCells?: HtmlContent[];
+  /** A footnote below each table. */
+  note?: string;
   maxRowCount?: number;
 }
 
@@ -104,7 +107,7 @@ export function renderDocument(
  * WebKit does not repeat a table's header, so this is what puts a header on every page.
  */
 export function renderTables<Row>(options: TableOptions<Row>): Html[] {
-  const { title, columns, rows, totalCells, maxRowCount = 16 } = options;
+  const { title, columns, rows, totalCells, note, maxRowCount = 16 } = options;
   const renderCells = (cells: HtmlContent[]): Html[] =>
     columns.map(({ type }, index) => markup`<td class="${type}">${cells[index] ?? null}</td>`);
   const headerCells = columns.map(
@@ -119,6 +122,7 @@ export function renderTables<Row>(options: TableOptions<Row>): Html[] {
     const hasTotal = totalCells !== undefined && index === chunks.length - 1;
     return markup`<section><h2>${index === 0 ? title : t('exporting.pdf.continued', { title })}</h2>
       <table><thead><tr>${headerCells}</tr></thead><tbody>${bodyRows}
-      ${hasTotal && markup`<tr class="total">${renderCells(totalCells)}</tr>`}</tbody></table></section>`;
+      ${hasTotal && markup`<tr class="total">${renderCells(totalCells)}</tr>`}</tbody></table>
+      ${note !== undefined && markup`<p class="muted">${note}</p>`}</section>`;
   });
 }

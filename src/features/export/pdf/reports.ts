@@ -18,6 +18,11 @@ import {
   renderWorkdayTable,
 } from './tables';
 
+// In CSS pixels.
+const MAP_HEIGHT = { min: 140, max: 280 };
+const MAP_AND_ROWS_HEIGHT = 500;
+const TABLE_LINE_HEIGHT = 20;
+
 export function buildRangeHtml(data: ExportData, formatter: Formatter): string {
   const heading = {
     title: t('exporting.pdf.rangeTitle'),
@@ -37,13 +42,19 @@ export function buildDayHtml(data: ExportData, route: DayRoute, formatter: Forma
   const dates = formatter.formatDate(data.range.startDate, 'full');
   return renderDocument({ title: t('exporting.pdf.dayTitle'), dates }, data, formatter, [
     renderWorkdayTable(data.days, formatter),
-    renderRouteSection(route, formatter),
+    renderRouteSection(route, getMapHeight(data), formatter),
     renderTripTables(data.trips, formatter),
     renderEntryTables(data, formatter),
   ]);
 }
 
-function renderRouteSection(route: DayRoute, formatter: Formatter): HtmlContent {
+/** A day with many rows gets a lower map, so that it still fits on one page. */
+function getMapHeight({ trips, entries }: ExportData): number {
+  const rowsHeight = (trips.length * 2 + entries.length) * TABLE_LINE_HEIGHT;
+  return Math.max(MAP_HEIGHT.min, Math.min(MAP_HEIGHT.max, MAP_AND_ROWS_HEIGHT - rowsHeight));
+}
+
+function renderRouteSection(route: DayRoute, mapHeight: number, formatter: Formatter): HtmlContent {
   if (!route.drawing) return null;
   const stops = route.stops.map((stop, index) =>
     t('exporting.pdf.stop', {
@@ -54,6 +65,6 @@ function renderRouteSection(route: DayRoute, formatter: Formatter): HtmlContent 
   );
   const notes = [t('exporting.pdf.mapLegend'), ...stops, ...listRouteNotes(route, formatter)];
   return markup`<section><h2>${t('route.title')}</h2>
-    ${renderRouteSvg(route.drawing, formatter.distanceUnit)}
+    ${renderRouteSvg(route.drawing, mapHeight, formatter.distanceUnit)}
     <p class="muted">${notes.join(' ')}</p></section>`;
 }

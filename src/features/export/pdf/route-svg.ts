@@ -5,20 +5,20 @@ import { PRINT_COLORS } from '@/theme/colors';
 
 import { type Html, markup } from './html';
 
-const SIZE = { width: 700, height: 280 };
+const WIDTH = 700;
 const SCALE_BAR_INSET = 12;
 const { text: INK, paper: PAPER } = PRINT_COLORS;
 
 /** Draws the route in black and white: a ring at the start, a square at the end, numbered stops. */
-export function renderRouteSvg(drawing: RouteDrawing, unit: DistanceUnit): Html {
-  const { lines, markers, scaleBar } = computeRouteLayout(drawing, SIZE, unit);
-  const barEndX = SIZE.width - SCALE_BAR_INSET;
-  const barY = SIZE.height - SCALE_BAR_INSET;
+export function renderRouteSvg(drawing: RouteDrawing, height: number, unit: DistanceUnit): Html {
+  const { lines, markers, scaleBar } = computeRouteLayout(drawing, { width: WIDTH, height }, unit);
+  const barEndX = WIDTH - SCALE_BAR_INSET;
+  const barY = height - SCALE_BAR_INSET;
   const polylines = lines.map(
     ({ points, isEstimated }) => markup`<polyline points="${points}" fill="none" stroke="${INK}"
       stroke-width="2" stroke-linejoin="round" stroke-dasharray="${isEstimated ? '5 5' : 'none'}"/>`,
   );
-  return markup`<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" text-anchor="middle" font-size="10">
+  return markup`<svg viewBox="0 0 ${WIDTH} ${height}" text-anchor="middle" font-size="10">
     ${polylines}${markers.map(renderMarker)}
     <path d="M${barEndX} ${barY - 4}v4h${-scaleBar.width}v-4" fill="none" stroke="${INK}"/>
     <text x="${barEndX - scaleBar.width / 2}" y="${barY - 5}">${scaleBar.label}</text></svg>`;

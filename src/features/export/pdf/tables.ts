@@ -48,7 +48,7 @@ export function renderDayTables(days: ExportDay[], formatter: Formatter): HtmlCo
     })),
   ];
 
-  const tables = [...groupBy(days, (day) => getMonthStart(day.date))].map(([month, monthDays]) => {
+  return [...groupBy(days, (day) => getMonthStart(day.date))].map(([month, monthDays]) => {
     const totals = sumTotals(monthDays.map((day) => day.totals));
     const lineCount = sumBy(monthDays, (day) => Math.max(1, day.workdays.length));
     return renderTables({
@@ -61,11 +61,12 @@ export function renderDayTables(days: ExportDay[], formatter: Formatter): HtmlCo
         null,
         ...totalsColumns.map((column) => column.render({ totals })),
       ],
+      note: monthDays.some(hasTypedDistance)
+        ? `${TYPED_MARK} ${t('exporting.pdf.typedDistance')}`
+        : undefined,
       maxRowCount: lineCount > MAX_LINES_PER_PAGE ? undefined : DAYS_PER_TABLE,
     });
   });
-  const footnote = markup`<p class="muted">${TYPED_MARK} ${t('exporting.pdf.typedDistance')}</p>`;
-  return [tables, days.some(hasTypedDistance) && footnote];
 }
 
 /** Renders the workdays of a daily report, one row each. */

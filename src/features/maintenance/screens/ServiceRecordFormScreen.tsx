@@ -88,10 +88,11 @@ function ServiceRecordForm({
 
   /** Replaces a new record's odometer with the estimate for `date`, unless the driver typed one. */
   async function prefillOdometer(date: IsoDate): Promise<void> {
-    if (savedRecord || form.getFieldState('odometerKm').isDirty) return;
+    
     const estimate = await database.read((reader) =>
       estimateOdometer(reader, getEndOfLocalDate(date)),
     );
+    if (savedRecord || form.getFieldState('odometerKm').isDirty) return;
     form.resetField('odometerKm', { defaultValue: formatOdometerEstimate(estimate, formatter) });
   }
 
