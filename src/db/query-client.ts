@@ -29,3 +29,11 @@ export function invalidateQueriesOnCommit(database: Database, client: QueryClien
     });
   });
 }
+
+/** Runs the queries that became outdated while their screen, which is now visible, was not. */
+export function rerunDeferredQueries(client: QueryClient): void {
+  void client.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated || state.status === 'pending' },
+    { cancelRefetch: false },
+  );
+}

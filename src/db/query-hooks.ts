@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   type QueryKey,
@@ -7,7 +7,6 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { Reader, Transaction } from './database';
@@ -21,7 +20,7 @@ interface DatabaseQueryOptions<Data> {
   load: (reader: Reader) => Promise<Data>;
   /** Keeps the previous key's data on screen while the new key loads. */
   keepsPreviousData?: boolean;
-  isEnabled?: boolean;
+  isEnabled?: () => boolean;
 }
 
 export function useDatabaseQuery<Data>(options: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
@@ -40,21 +39,13 @@ export function useDatabaseQuery<Data>(options: DatabaseQueryOptions<Data>): Use
  * seconds, and would otherwise rerun the queries of every mounted tab, also in the background.
  */
 export function useScreenQuery<Data>(options: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
-  return useDatabaseQuery({ ...options, isEnabled: useIsScreenVisible() });
+  return useDatabaseQuery({ ...options, isEnabled: useVisibilityCheck() });
 }
 
-export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
-  const isInBackground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'background',
-  );
-  return isFocused && !isInBackground;
-}
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+/** Returns a function rather than a flag, so that covering a screen does not re-render it. */
+export function useVisibilityCheck(): () => boolean {
+  const navigation = useNavigation();
+  return () => navigation.isFocused() && AppState.currentState !== 'background';
 }
 
 /** Runs `operation` in a transaction. The query client reports a failure to the driver. */

@@ -1,8 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, useMemo } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
+import { rerunDeferredQueries } from '@/db/query-client';
 import { CargoFormScreen } from '@/features/cargo/screens/CargoFormScreen';
 import { DailyReportScreen } from '@/features/daily-report/screens/DailyReportScreen';
 import { ExportScreen } from '@/features/export/screens/ExportScreen';
@@ -17,31 +19,34 @@ import { CurrencyScreen } from '@/features/settings/screens/CurrencyScreen';
 import { DailyGoalScreen } from '@/features/settings/screens/DailyGoalScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { VehicleFormScreen } from '@/features/settings/screens/VehicleFormScreen';
+import { StatisticsScreen } from '@/features/statistics/screens/StatisticsScreen';
 import { WorkdayFormScreen } from '@/features/workday/screens/WorkdayFormScreen';
+import { subscribeToForeground } from '@/services/time-hooks';
 import { createNavigationTheme } from '@/theme/library-themes';
 import { useTheme } from '@/theme/theme-context';
 
-import type { ScreenProps, StackParamList } from './routes';
+import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-/** Keeps the chart library from being evaluated at start-up. */
-function getStatisticsScreen(): ComponentType<ScreenProps<'Statistics'>> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require('@/features/statistics/screens/StatisticsScreen').StatisticsScreen;
-}
-
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useTheme();
   const theme = useMemo(() => createNavigationTheme(colors, isDark), [colors, isDark]);
+  const queryClient = useQueryClient();
+  useEffect(() => subscribeToForeground(() => rerunDeferredQueries(queryClient)), [queryClient]);
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      onStateChange={() => rerunDeferredQueries(queryClient)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="DailyReport" component={DailyReportScreen} />
-          <Stack.Screen name="Statistics" getComponent={getStatisticsScreen} />
+          <Stack.Screen name="Statistics" component={StatisticsScreen} />
           <Stack.Screen name="MaintenanceItem" component={ItemScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

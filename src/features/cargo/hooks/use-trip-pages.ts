@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useDatabase } from '@/db/database-context';
-import { useIsScreenVisible } from '@/db/query-hooks';
+import { useVisibilityCheck } from '@/db/query-hooks';
 import type { CargoTrip } from '@/db/schema';
 
 import {
@@ -26,7 +26,7 @@ export function useTripPages(filter: TripFilter): UseInfiniteQueryResult<CargoTr
     select: flattenPages,
     meta: { tables: TRIP_TABLES },
     placeholderData: keepPreviousData,
-    enabled: useIsScreenVisible(),
+    enabled: useVisibilityCheck(),
   });
 }
 

@@ -88,7 +88,6 @@ function ServiceRecordForm({
 
   /** Replaces a new record's odometer with the estimate for `date`, unless the driver typed one. */
   async function prefillOdometer(date: IsoDate): Promise<void> {
-    
     const estimate = await database.read((reader) =>
       estimateOdometer(reader, getEndOfLocalDate(date)),
     );
