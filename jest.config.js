@@ -17,6 +17,7 @@ module.exports = {
       moduleNameMapper,
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/services/expo-'],
+      transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
 
       setupFilesAfterEnv: ['<rootDir>/test/setup-intl.ts'],
     },

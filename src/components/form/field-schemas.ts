@@ -1,5 +1,5 @@
-/** Zod schemas that turn typed text into stored values. The limits equal the server's. */
-import * as z from 'zod';
+/** Schemas that turn typed text into stored values. Their limits are within the server's. */
+import * as v from 'valibot';
 
 import { t } from '@/i18n';
 import type { Formatter } from '@/i18n/formatter';
@@ -7,7 +7,7 @@ import { formatDecimalInput, parseDecimalInput } from '@/lib/decimal-input';
 import { AMOUNT_LIMIT_CENTS, type AmountInputError, parseAmountInput } from '@/lib/money';
 import { convertKmToUnit, convertUnitToKm } from '@/lib/units';
 
-type TextSchema<Output> = z.ZodType<Output, string>;
+type TextSchema<Output> = v.GenericSchema<string, Output>;
 type NumberError = AmountInputError | 'notWhole';
 
 const MAX_NAME_LENGTH = 120;
@@ -20,45 +20,66 @@ const UNIT_PATTERNS = {
   months: /months?/,
 };
 
+/** `parseText` returns the field's value, or the message to show beside it. */
+function defineTextSchema<Output>(
+  parseText: (text: string) => { value: Output } | { message: string },
+): TextSchema<Output> {
+  return v.pipe(
+    v.string(),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      const result = parseText(dataset.value);
+      if ('value' in result) return result.value;
+      addIssue(result);
+      return NEVER;
+    }),
+  );
+}
+
 function createTextSchema(maxLength: number): TextSchema<string> {
-  return z.string().transform((input, context) => {
+  return defineTextSchema<string>((input) => {
     // PostgreSQL cannot store NUL or a lone surrogate.
     const text = input.replace(/[\0\ud800-\udfff]/gu, '').trim();
-    if (text.length > maxLength) {
-      context.addIssue(t('form.textTooLong', { limit: maxLength, length: text.length }));
-    }
-    return text;
+    return text.length <= maxLength
+      ? { value: text }
+      : { message: t('form.textTooLong', { limit: maxLength, length: text.length }) };
   });
 }
 
+const convertEmptyToNull = v.transform((text: string) => text || null);
+
 /** A single line of text, which may be empty. */
-export const nameSchema = createTextSchema(MAX_NAME_LENGTH).transform((text) =>
-  text.replace(/\s+/g, ' '),
+export const nameSchema = v.pipe(
+  createTextSchema(MAX_NAME_LENGTH),
+  v.transform((text) => text.replace(/\s+/g, ' ')),
 );
-export const requiredNameSchema = nameSchema.refine(Boolean, { error: () => t('form.required') });
-export const memoSchema = createTextSchema(MAX_MEMO_LENGTH).transform((text) => text || null);
+export const requiredNameSchema = v.pipe(nameSchema, v.nonEmpty(t('form.required')));
+export const nullableNameSchema = v.pipe(nameSchema, convertEmptyToNull);
+export const memoSchema = v.pipe(createTextSchema(MAX_MEMO_LENGTH), convertEmptyToNull);
 
 /** Rejects the null that an empty number field yields. */
 export function requireNumber(schema: TextSchema<number | null>): TextSchema<number> {
-  return schema.transform((value, context) => {
-    if (value === null) context.addIssue(t('form.numberErrors.empty'));
-    return value ?? z.NEVER;
+  return v.pipe(schema, v.number(t('form.numberErrors.empty')));
+}
+
+/** Yields cents. An empty field yields null, and so does 0 if `isOptional`. */
+export function createAmountSchema(
+  formatter: Formatter,
+  { isOptional = false } = {},
+): TextSchema<number | null> {
+  return defineTextSchema<number | null>((text) => {
+    const result = parseAmountInput(text, formatter.locale.languageTag);
+    if ('amountCents' in result) return { value: result.amountCents };
+    if (result.error === 'empty' || (result.error === 'zero' && isOptional)) return { value: null };
+    return { message: describeError(result.error, formatter, AMOUNT_LIMIT_CENTS / 100) };
   });
 }
 
-/** Yields cents, or null for an empty field. */
-export function createAmountSchema(
-  formatter: Formatter,
-  { allowsZero = false } = {},
-): TextSchema<number | null> {
-  return z.string().transform((text, context) => {
-    const result = parseAmountInput(text, formatter.locale.languageTag);
-    if ('amountCents' in result) return result.amountCents;
-    if (result.error === 'empty') return null;
-    if (result.error === 'zero' && allowsZero) return 0;
-    context.addIssue(describeError(result.error, formatter, AMOUNT_LIMIT_CENTS / 100));
-    return z.NEVER;
-  });
+/** Yields cents, and 0 for an empty field. */
+export function createCostSchema(formatter: Formatter): TextSchema<number> {
+  return v.pipe(
+    createAmountSchema(formatter, { isOptional: true }),
+    v.transform((cents) => cents ?? 0),
+  );
 }
 
 interface QuantityOptions {
@@ -74,12 +95,12 @@ export function createQuantitySchema(
   unit: keyof typeof UNIT_PATTERNS,
   options: QuantityOptions,
 ): TextSchema<number | null> {
-  return z.string().transform((text, context) => {
+  return defineTextSchema<number | null>((text) => {
     const result = parseDecimalInput(text, formatter.locale.languageTag, UNIT_PATTERNS[unit]);
     const error = 'error' in result ? result.error : findRangeError(result.hundredths, options);
-    if (error === 'empty') return null;
-    if (error) context.addIssue(describeError(error, formatter, options.limit));
-    return 'hundredths' in result ? result.hundredths / 100 : z.NEVER;
+    if (error && error !== 'empty')
+      return { message: describeError(error, formatter, options.limit) };
+    return { value: 'hundredths' in result ? result.hundredths / 100 : null };
   });
 }
 
@@ -93,13 +114,15 @@ export function createDistanceSchema(
 ): TextSchema<number | null> {
   const { distanceUnit } = formatter;
   const { savedKm = null } = options;
-  return createQuantitySchema(formatter, distanceUnit, options).transform((distance) => {
+
+  function convertToKm(distance: number | null): number | null {
     if (distance === null) return null;
     const isUnchanged =
-      savedKm !== null &&
-      Math.round(convertKmToUnit(savedKm, distanceUnit) * 100) === Math.round(distance * 100);
+      formatQuantityInput(distance, formatter) === formatDistanceInput(savedKm, formatter);
     return isUnchanged ? savedKm : convertUnitToKm(distance, distanceUnit);
-  });
+  }
+
+  return v.pipe(createQuantitySchema(formatter, distanceUnit, options), v.transform(convertToKm));
 }
 
 export function formatAmountInput(cents: number | null, formatter: Formatter): string {

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { ApiError } from '@/api/client';
 import { t } from '@/i18n';
@@ -11,21 +11,24 @@ export type AuthMode = (typeof AUTH_MODES)[number];
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export function createCredentialsSchema(mode: AuthMode): z.ZodType<Credentials, Credentials> {
-  const password =
+export function createCredentialsSchema(mode: AuthMode): v.GenericSchema<Credentials, Credentials> {
+  const minLength =
     mode === 'register'
-      ? z
-          .string()
-          .min(MIN_PASSWORD_LENGTH, t('auth.passwordTooShort', { limit: MIN_PASSWORD_LENGTH }))
-      : z.string().min(1, t('auth.passwordRequired'));
-  return z.object({
-    email: z
-      .string()
-      .transform((text) => text.normalize('NFKC').replace(/\s/g, '').toLowerCase())
-      .refine((email) => /^[^@]+@[^@]+\.[^@]+$/.test(email), t('auth.emailInvalid')),
-    password: password.max(
-      MAX_PASSWORD_LENGTH,
-      t('auth.passwordTooLong', { limit: MAX_PASSWORD_LENGTH }),
+      ? {
+          limit: MIN_PASSWORD_LENGTH,
+          message: t('auth.passwordTooShort', { limit: MIN_PASSWORD_LENGTH }),
+        }
+      : { limit: 1, message: t('auth.passwordRequired') };
+  return v.object({
+    email: v.pipe(
+      v.string(),
+      v.transform((text) => text.normalize('NFKC').replace(/\s/g, '').toLowerCase()),
+      v.regex(/^[^@]+@[^@]+\.[^@]+$/, t('auth.emailInvalid')),
+    ),
+    password: v.pipe(
+      v.string(),
+      v.minLength(minLength.limit, minLength.message),
+      v.maxLength(MAX_PASSWORD_LENGTH, t('auth.passwordTooLong', { limit: MAX_PASSWORD_LENGTH })),
     ),
   });
 }

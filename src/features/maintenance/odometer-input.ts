@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import type * as v from 'valibot';
 
 import { createDistanceSchema, formatQuantityInput } from '@/components/form/field-schemas';
 import type { Formatter } from '@/i18n/formatter';
@@ -9,7 +9,7 @@ const ODOMETER_LIMIT = 10_000_000;
 export function createOdometerSchema(
   formatter: Formatter,
   savedKm?: number | null,
-): z.ZodType<number | null, string> {
+): v.GenericSchema<string, number | null> {
   return createDistanceSchema(formatter, { limit: ODOMETER_LIMIT, allowsZero: true, savedKm });
 }
 

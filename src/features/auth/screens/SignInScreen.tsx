@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function SignInScreen(): ReactNode {
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [runAction, isSubmitting] = useSingleFlight();
   const form = useForm({
-    resolver: zodResolver(createCredentialsSchema(mode)),
+    resolver: standardSchemaResolver(createCredentialsSchema(mode)),
     defaultValues: { email: account?.user.email ?? '', password: '' },
   });
   const requestError = form.formState.errors.root?.message;

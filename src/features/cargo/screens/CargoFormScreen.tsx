@@ -1,17 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { DateTimeField } from '@/components/form/DateFields';
 import {
-  createAmountSchema,
+  createCostSchema,
   createQuantitySchema,
   formatAmountInput,
   formatQuantityInput,
   nameSchema,
+  nullableNameSchema,
   requiredNameSchema,
 } from '@/components/form/field-schemas';
 import { FormLoader } from '@/components/form/FormLoader';
@@ -51,28 +52,30 @@ function CargoForm({ initialTrip, savedTrip, suggestions }: TripFormData): React
   const deleteTrip = useDeleteTrip();
   const { id } = initialTrip;
 
-  const schema = z
-    .object({
+  const schema = v.pipe(
+    v.object({
       loadPlace: requiredNameSchema,
-      loadAt: z.number(),
+      loadAt: v.number(),
       unloadPlace: requiredNameSchema,
-      unloadAt: z.number(),
+      unloadAt: v.number(),
       cargoType: nameSchema,
       weightKg: createQuantitySchema(formatter, 'kg', { limit: WEIGHT_LIMIT_KG, allowsZero: true }),
-      client: nameSchema.transform((name) => name || null),
-      transportCostCents: createAmountSchema(formatter, { allowsZero: true }).transform(
-        (cents) => cents ?? 0,
+      client: nullableNameSchema,
+      transportCostCents: createCostSchema(formatter),
+      paymentMethod: v.picklist(PAYMENT_METHODS),
+      isPaid: v.boolean(),
+    }),
+    v.forward(
+      v.partialCheck(
+        [['loadAt'], ['unloadAt']],
+        (trip) => trip.unloadAt >= trip.loadAt,
+        t('cargo.unloadBeforeLoad'),
       ),
-      paymentMethod: z.enum(PAYMENT_METHODS),
-      isPaid: z.boolean(),
-    })
-    .refine((trip) => trip.unloadAt >= trip.loadAt, {
-      path: ['unloadAt'],
-      error: t('cargo.unloadBeforeLoad'),
-      when: () => true,
-    });
+      ['unloadAt'],
+    ),
+  );
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       ...initialTrip,
       weightKg: formatQuantityInput(initialTrip.weightKg, formatter),

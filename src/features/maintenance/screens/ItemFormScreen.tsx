@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import {
   createDistanceSchema,
@@ -55,8 +55,8 @@ function ItemForm({ item, isNew }: { item: MaintenanceItem; isNew: boolean }): R
   const database = useDatabase();
   const confirmDeletion = useConfirmDeletion();
 
-  const schema = z
-    .object({
+  const schema = v.pipe(
+    v.object({
       name: requiredNameSchema,
       intervalKm: createDistanceSchema(formatter, {
         limit: DISTANCE_LIMIT,
@@ -66,13 +66,17 @@ function ItemForm({ item, isNew }: { item: MaintenanceItem; isNew: boolean }): R
         limit: MONTH_LIMIT,
         isWhole: true,
       }),
-    })
-    .refine((values) => values.intervalKm !== null || values.intervalMonths !== null, {
-      path: ['intervalMonths'],
-      error: t('maintenance.intervalRequired'),
-    });
+    }),
+    v.forward(
+      v.check(
+        (values) => values.intervalKm !== null || values.intervalMonths !== null,
+        t('maintenance.intervalRequired'),
+      ),
+      ['intervalMonths'],
+    ),
+  );
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       name: item.name,
       intervalKm: formatDistanceInput(item.intervalKm, formatter),

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { requireNumber } from '@/components/form/field-schemas';
 import { FormLoader } from '@/components/form/FormLoader';
@@ -27,7 +27,9 @@ function OdometerForm({ odometer }: { odometer: OdometerEstimate | null }): Reac
   const formatter = useFormatter();
   const saveVehicle = useSaveVehicle();
   const form = useForm({
-    resolver: zodResolver(z.object({ odometerKm: requireNumber(createOdometerSchema(formatter)) })),
+    resolver: standardSchemaResolver(
+      v.object({ odometerKm: requireNumber(createOdometerSchema(formatter)) }),
+    ),
     defaultValues: { odometerKm: formatOdometerEstimate(odometer, formatter) },
   });
   return (

@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { DateField } from '@/components/form/DateFields';
 import { Field } from '@/components/form/Field';
 import {
-  createAmountSchema,
+  createCostSchema,
   formatAmountInput,
   formatDistanceInput,
   memoSchema,
@@ -59,16 +59,16 @@ function ServiceRecordForm({
   const confirmReading = useConfirmReading();
   const confirmDeletion = useConfirmLinkedDeletion();
 
-  const schema = z.object({
-    itemId: z.string(),
-    date: z.string().refine((date) => date <= today, t('maintenance.dateInFuture')),
+  const schema = v.object({
+    itemId: v.string(),
+    date: v.pipe(v.string(), v.maxValue(today, t('maintenance.dateInFuture'))),
     odometerKm: requireNumber(createOdometerSchema(formatter, savedRecord?.odometerKm)),
-    costCents: createAmountSchema(formatter, { allowsZero: true }).transform((cents) => cents ?? 0),
-    booksExpense: z.boolean(),
+    costCents: createCostSchema(formatter),
+    booksExpense: v.boolean(),
     memo: memoSchema,
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       itemId,
       date: savedRecord?.date ?? today,
@@ -95,7 +95,7 @@ function ServiceRecordForm({
     form.resetField('odometerKm', { defaultValue: formatOdometerEstimate(estimate, formatter) });
   }
 
-  async function submitRecord(values: z.output<typeof schema>): Promise<boolean> {
+  async function submitRecord(values: v.InferOutput<typeof schema>): Promise<boolean> {
     const record = { ...values, id };
     const odometerReadAt = await database.read((reader) => getOdometerReadTime(reader, record));
     const isReadingUnchanged =

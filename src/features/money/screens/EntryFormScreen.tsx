@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { DateField } from '@/components/form/DateFields';
 import {
@@ -58,17 +58,17 @@ function EntryForm({ entry, isNew, link, choices, customCategories }: EntryFormD
   const database = useDatabase();
   const confirmDeletion = useConfirmDeletion();
 
-  const schema = z.object({
-    kind: z.enum(ENTRY_KINDS),
+  const schema = v.object({
+    kind: v.picklist(ENTRY_KINDS),
     amountCents: requireNumber(createAmountSchema(formatter)),
-    preset: z.string(),
+    preset: v.string(),
     customName: nameSchema,
-    paymentMethod: z.enum(PAYMENT_METHODS),
-    date: z.string(),
+    paymentMethod: v.picklist(PAYMENT_METHODS),
+    date: v.string(),
     memo: memoSchema,
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       kind: entry.kind,
       amountCents: formatAmountInput(entry.amountCents, formatter),
@@ -93,7 +93,7 @@ function EntryForm({ entry, isNew, link, choices, customCategories }: EntryFormD
     preset: selectedPreset,
     customName,
     ...fields
-  }: z.output<typeof schema>): Promise<void> {
+  }: v.InferOutput<typeof schema>): Promise<void> {
     const isCustom = selectedPreset === 'other' && customName !== '';
     const category = isCustom
       ? resolveCategoryName(customName, customCategories[kind])

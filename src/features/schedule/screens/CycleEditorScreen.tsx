@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { DateField } from '@/components/form/DateFields';
 import { FormLoader } from '@/components/form/FormLoader';
@@ -49,12 +49,12 @@ function CycleEditor({
   const { formatDate } = useFormatter();
   const database = useDatabase();
   const today = useToday();
-  const schema = z.object({
-    startDate: z.string(),
-    pattern: z.array(z.enum(SHIFT_TYPES)).min(1, t('cycle.empty')),
+  const schema = v.object({
+    startDate: v.string(),
+    pattern: v.pipe(v.array(v.picklist(SHIFT_TYPES)), v.nonEmpty(t('cycle.empty'))),
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { startDate: cycle?.startDate ?? today, pattern: cycle?.pattern ?? [] },
   });
   const { control } = form;

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { createAmountSchema, formatAmountInput } from '@/components/form/field-schemas';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -17,11 +17,9 @@ export function DailyGoalScreen(): ReactNode {
   const formatter = useFormatter();
   const { dailyGoalCents } = usePreferences();
   const updatePreferences = useUpdatePreferences();
-  const goalSchema = createAmountSchema(formatter, { allowsZero: true }).transform(
-    (cents) => cents || null,
-  );
+  const goalSchema = createAmountSchema(formatter, { isOptional: true });
   const form = useForm({
-    resolver: zodResolver(z.object({ dailyGoalCents: goalSchema })),
+    resolver: standardSchemaResolver(v.object({ dailyGoalCents: goalSchema })),
     defaultValues: { dailyGoalCents: formatAmountInput(dailyGoalCents, formatter) },
   });
   return (

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { nameSchema } from '@/components/form/field-schemas';
 import { FormLoader } from '@/components/form/FormLoader';
@@ -28,8 +28,8 @@ function VehicleForm({ vehicle, odometer }: VehicleDetails): ReactNode {
   const saveVehicle = useSaveVehicle();
   const estimateText = formatOdometerEstimate(odometer, formatter);
   const form = useForm({
-    resolver: zodResolver(
-      z.object({
+    resolver: standardSchemaResolver(
+      v.object({
         name: nameSchema,
         plate: nameSchema,
         odometerKm: createOdometerSchema(formatter),

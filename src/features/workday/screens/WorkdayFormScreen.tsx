@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { DateTimeField } from '@/components/form/DateFields';
 import { createDistanceSchema, formatDistanceInput } from '@/components/form/field-schemas';
@@ -71,13 +71,13 @@ function WorkdayForm({ workday, isNew }: { workday: Workday; isNew: boolean }): 
   const hasRoute = workday.routePointCount > 0;
   const savedKm = workday.distanceSource === 'manual' ? workday.distanceKm : null;
 
-  const schema = z.object({
-    startedAt: z.number(),
-    endedAt: z.number(),
+  const schema = v.object({
+    startedAt: v.number(),
+    endedAt: v.number(),
     distance: createDistanceSchema(formatter, { limit: DISTANCE_LIMIT, allowsZero: true, savedKm }),
   });
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       startedAt: workday.startedAt,
       endedAt: workday.endedAt ?? workday.startedAt,
@@ -103,7 +103,7 @@ function WorkdayForm({ workday, isNew }: { workday: Workday; isNew: boolean }): 
     form.setError(ERROR_FIELDS[error.reason], { message });
   }
 
-  async function saveWorkday(values: z.output<typeof schema>): Promise<boolean> {
+  async function saveWorkday(values: v.InferOutput<typeof schema>): Promise<boolean> {
     const error = await database.write((transaction) =>
       applyWorkdayEdit(transaction, {
         id: workday.id,
