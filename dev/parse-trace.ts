@@ -13,7 +13,7 @@ export function parseTrace(csv: string): LocationFix[] {
     data: rows,
     meta,
     errors,
-  } = parse<Record<string, string | undefined>>(csv, {
+  } = parse<Record<string, string | undefined>>(csv.replace(/\r\n?/g, '\n'), {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: (name) => name.trim().toLowerCase(),

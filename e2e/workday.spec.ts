@@ -85,6 +85,15 @@ test('finishes a forgotten day at its last point', async ({ phone }) => {
   await expect(phone.getFigure(/^Working time: 2 h 0[01]$/)).toBeVisible();
 });
 
+test('opens the report after a forgotten day is finished at a chosen time', async ({ phone }) => {
+  await phone.startRecording();
+  await phone.advanceClock(25);
+
+  await phone.tap('Choose the time', 'Save workday');
+
+  await expect(phone.getFigure(/^Finished: 2:0\d\sPM$/)).toBeVisible();
+});
+
 test('corrects the end of a workday', async ({ phone }) => {
   await phone.startRecording();
   await phone.move(150, 10);

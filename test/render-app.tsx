@@ -16,7 +16,9 @@ export async function tapButton(name: string | RegExp, role = 'button') {
 }
 
 export async function bringToForeground() {
-  await act(async () =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const subscribedCalls = calls.filter(
+    (_, index) => results[index]?.value.remove.mock.calls.length === 0,
   );
+  await act(async () => subscribedCalls.forEach(([, listener]) => listener('active')));
 }

@@ -2,7 +2,7 @@ import { Settings } from 'luxon';
 
 // Hermes lacks these, so no tested code may rely on them.
 const intl = Intl as Partial<typeof Intl>;
-for (const name of ['DisplayNames', 'ListFormat', 'RelativeTimeFormat'] as const) {
+for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat'] as const) {
   Reflect.deleteProperty(intl, name);
 }
 Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');

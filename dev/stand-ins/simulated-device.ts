@@ -17,7 +17,7 @@ export interface DeviceState {
   clockOffsetMs: number;
 }
 
-export const DEFAULT_DEVICE_STATE: DeviceState = {
+const DEFAULT_DEVICE_STATE: DeviceState = {
   locationAccess: 'undetermined',
   promptResult: 'granted',
   isUpdatingLocation: false,

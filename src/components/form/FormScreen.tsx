@@ -29,7 +29,8 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   onSave: (values: Output) => ReturnType<FormAction>;
   /** A button below the fields, such as Delete. */
   destructiveAction?: { label: string; run: FormAction };
-  headerAction?: ReactNode;
+  /** Replaces going back after a completed save or deletion. */
+  onComplete?: () => void;
   children: ReactNode;
 }
 
@@ -70,7 +71,7 @@ export function FormScreen<Input extends FieldValues, Output>(
     }
     if (!isCompleteRef.current) return;
     playSuccessHaptic();
-    navigation.goBack();
+    (props.onComplete ?? navigation.goBack)();
   }
 
   function saveForm(): Promise<void> {
@@ -88,15 +89,7 @@ export function FormScreen<Input extends FieldValues, Output>(
   );
 
   return (
-    <Screen
-      hasOwnScrollView
-      footer={footer}
-      header={
-        <StackHeader title={props.title} isForm>
-          {props.headerAction}
-        </StackHeader>
-      }
-    >
+    <Screen hasOwnScrollView footer={footer} header={<StackHeader title={props.title} isForm />}>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"

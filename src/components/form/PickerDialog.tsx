@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { SPACING } from '@/theme/tokens';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
@@ -56,7 +56,8 @@ interface PickerDialogProps {
   /** The icon of the graphical picker, shown on the button that returns to it. */
   icon: IconName;
   isTyping: boolean;
-  onToggleTyping: () => void;
+  /** Omit it where only typing is possible. */
+  onToggleTyping?: () => void;
   onCancel: () => void;
   /** Omit it where one tap on the picker already confirms. */
   onConfirm?: () => void;
@@ -76,12 +77,14 @@ export function PickerDialog(props: PickerDialogProps): ReactNode {
             {title}
           </AppText>
         </Column>
-        <IconButton
-          icon={isTyping ? props.icon : 'keypad-outline'}
-          color="accent"
-          label={isTyping ? t('form.pickInstead') : t('form.typeInstead')}
-          onPress={props.onToggleTyping}
-        />
+        {props.onToggleTyping && (
+          <IconButton
+            icon={isTyping ? props.icon : 'keypad-outline'}
+            color="accent"
+            label={isTyping ? t('form.pickInstead') : t('form.typeInstead')}
+            onPress={props.onToggleTyping}
+          />
+        )}
       </Row>
       {props.children}
       <Row style={styles.actions}>
@@ -107,7 +110,12 @@ export function PickerDialog(props: PickerDialogProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.md, paddingLeft: SPACING.xl, paddingRight: SPACING.sm },
+  header: {
+    minHeight: SIZES.touchTarget + SPACING.md,
+    paddingTop: SPACING.md,
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.sm,
+  },
   actions: { padding: SPACING.lg },
   action: { flex: 1 },
 });

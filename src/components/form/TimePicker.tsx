@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { en, registerTranslation, TimePicker as ClockPicker } from 'react-native-paper-dates';
 
 import { useFormatter } from '@/i18n/formatter-context';
@@ -20,6 +20,9 @@ export function TimePicker(props: PickerProps<number>): ReactNode {
   const { languageTag, uses24HourClock } = useFormatter().locale;
   const [selection, setSelection] = useState<Selection | null>(null);
   const [isTyping, setIsTyping] = useState(false);
+  // In a landscape window the clock face moves beside the digits, and does not fit the dialog.
+  const { width, height } = useWindowDimensions();
+  const hasClockFace = height >= width;
   const { hour, minute } = getLocalTimeOfDay(value);
 
   function openDialog(): void {
@@ -43,7 +46,7 @@ export function TimePicker(props: PickerProps<number>): ReactNode {
           title={props.label}
           icon="time-outline"
           isTyping={isTyping}
-          onToggleTyping={() => setIsTyping(!isTyping)}
+          onToggleTyping={hasClockFace ? () => setIsTyping(!isTyping) : undefined}
           onCancel={() => setSelection(null)}
           onConfirm={() => confirmTime(selection)}
         >
@@ -52,7 +55,7 @@ export function TimePicker(props: PickerProps<number>): ReactNode {
               {...selection}
               locale={languageTag}
               use24HourClock={uses24HourClock}
-              inputType={isTyping ? 'keyboard' : 'picker'}
+              inputType={hasClockFace && !isTyping ? 'picker' : 'keyboard'}
               onFocusInput={(focused) => setSelection({ ...selection, focused })}
               onChange={({ hours, minutes, focused = selection.focused }) =>
                 setSelection({ hours, minutes, focused })

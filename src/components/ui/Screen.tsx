@@ -42,7 +42,12 @@ export function Screen(props: ScreenProps): ReactNode {
   const paddingBottom = bottomInset + (floatingAction ? SIZES.floatingButtonClearance : SPACING.lg);
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingTop: Math.max(insets.top, SPACING.md) },
+      ]}
+    >
       {header}
       <View style={styles.fill}>
         {props.hasOwnScrollView ? (

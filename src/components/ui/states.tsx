@@ -59,7 +59,7 @@ export function ErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
   );
 }
 
-export function LoadingState(): ReactNode {
+function LoadingState(): ReactNode {
   const { t } = useTranslation();
   const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
   useEffect(() => {

@@ -18,7 +18,7 @@ import {
   listDates,
 } from '@/lib/dates';
 
-export const MAX_SLICE_COUNT = 5;
+const MAX_SLICE_COUNT = 5;
 const MIN_SLICE_SHARE = 0.04;
 
 export interface Period {

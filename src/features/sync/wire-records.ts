@@ -5,7 +5,6 @@ import type { RecordOf, RecordTableName } from '@/db/tables';
 
 export type WireRecord = ApiSchemas['PullResponse']['records'][number];
 export type SyncedTableName = WireRecord['table'];
-export type RoutePointRecord = Extract<WireRecord, { table: 'route_point' }>;
 
 type Row<Name extends SyncedTableName> = Name extends RecordTableName ? RecordOf<Name> : RoutePoint;
 type WireData<Name> = NonNullable<Extract<WireRecord, { table: Name }>['data']>;

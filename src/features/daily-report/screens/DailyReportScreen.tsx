@@ -6,7 +6,9 @@ import { StackHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/Screen';
 import { QueryView } from '@/components/ui/states';
 import { useScreenQuery } from '@/db/query-hooks';
-import { DayExportFooter } from '@/features/export/components/DayExportFooter';
+import { PdfFooter } from '@/features/export/components/PdfFooter';
+import { createDayPdf } from '@/features/export/export-actions';
+import { useExporter } from '@/features/export/hooks/use-exporter';
 import { createDayRouteLoader } from '@/features/route/day-route';
 import { ShiftChip } from '@/features/schedule/components/ShiftChip';
 import { RestoreBanner } from '@/features/sync/components/RestoreBanner';
@@ -26,6 +28,7 @@ export function DailyReportScreen({ route }: ScreenProps<'DailyReport'>): ReactN
   const { t } = useTranslation();
   const { formatDayTitle } = useFormatter();
   const today = useToday();
+  const exporter = useExporter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [loadDayRoute] = useState(createDayRouteLoader);
   const query = useScreenQuery({
@@ -51,7 +54,12 @@ export function DailyReportScreen({ route }: ScreenProps<'DailyReport'>): ReactN
   return (
     <Screen
       header={header}
-      footer={report && hasRecords(report.totals) && <DayExportFooter date={date} />}
+      footer={
+        report &&
+        hasRecords(report.totals) && (
+          <PdfFooter exporter={exporter} createPdf={(context) => createDayPdf(context, date)} />
+        )
+      }
     >
       <QueryView query={query}>
         {(data) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 
-import type { Exporter } from '../hooks/use-export';
+import type { Exporter } from '../hooks/use-exporter';
 
 export function ExportFailureBanner({
   exporter: { failure },

@@ -16,7 +16,7 @@ import { joinDetails } from '@/i18n/formatter';
 import { useFormatter } from '@/i18n/formatter-context';
 
 import { deleteExportFile, loadExportFiles } from '../export-actions';
-import { useExportContext, useExporter } from '../hooks/use-export';
+import { useExportContext, useExporter } from '../hooks/use-exporter';
 import { ExportFailureBanner } from './ExportFailureBanner';
 
 const PAGE_SIZE = 10;

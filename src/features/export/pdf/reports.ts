@@ -6,17 +6,11 @@ import { formatDuration, type Formatter } from '@/i18n/formatter';
 import { getMonthStart } from '@/lib/dates';
 
 import type { ExportData } from '../export-data';
+import { renderDayTables, renderMonthTable, renderWorkdayTable } from './day-tables';
 import { renderDocument } from './document';
 import { type HtmlContent, markup } from './html';
+import { renderCategoryTable, renderEntryTables, renderTripTables } from './money-tables';
 import { renderRouteSvg } from './route-svg';
-import {
-  renderCategoryTable,
-  renderDayTables,
-  renderEntryTables,
-  renderMonthTable,
-  renderTripTables,
-  renderWorkdayTable,
-} from './tables';
 
 // In CSS pixels.
 const MAP_HEIGHT = { min: 140, max: 280 };

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StackHeader } from '@/components/ui/headers';
 import { Row } from '@/components/ui/layout';
-import { Screen, ScreenFooter } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { QueryView } from '@/components/ui/states';
 import { StatRow } from '@/components/ui/StatRow';
@@ -22,13 +22,13 @@ import { getPeriodRange } from '@/lib/dates';
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/services/time-hooks';
 
-import { ExportFailureBanner } from '../components/ExportFailureBanner';
+import { PdfFooter } from '../components/PdfFooter';
 import { RangePicker } from '../components/RangePicker';
 import { SavedExports } from '../components/SavedExports';
 import { CSV_SUBJECTS } from '../csv';
 import { createCsv, createRangePdf } from '../export-actions';
 import { findRangeError } from '../export-range';
-import { useExporter } from '../hooks/use-export';
+import { useExporter } from '../hooks/use-exporter';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const { t } = useTranslation();
@@ -63,18 +63,12 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
     );
   }
 
-  const isPdfRunning = exporter.runningName === 'pdf';
   const footer = (
-    <ScreenFooter>
-      <ExportFailureBanner exporter={exporter} />
-      <Button
-        label={isPdfRunning ? t('exporting.preparingPdf') : t('exporting.exportPdf')}
-        icon="share-outline"
-        isLoading={isPdfRunning}
-        isDisabled={!hasRecords(totals)}
-        onPress={() => exporter.startExport('pdf', (context) => createRangePdf(context, range))}
-      />
-    </ScreenFooter>
+    <PdfFooter
+      exporter={exporter}
+      createPdf={(context) => createRangePdf(context, range)}
+      isDisabled={!hasRecords(totals)}
+    />
   );
 
   return (

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Field } from '@/components/form/Field';
-import { FitText } from '@/components/ui/FitText';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
-import { Touchable } from '@/components/ui/Touchable';
+import { OptionTile } from '@/components/ui/OptionTile';
 import type { EntryKind } from '@/db/schema';
 import { splitIntoChunks } from '@/lib/collections';
-import { useTheme } from '@/theme/theme-context';
-import { RADII, SIZES, SPACING } from '@/theme/tokens';
 
 import { getCategoryIcon, getCategoryLabel, PRESET_CATEGORIES } from '../categories';
 
+const RESTING_COLORS = { color: 'text', fill: 'surface', border: 'border' } as const;
+const SELECTED_COLORS = { color: 'onPrimary', fill: 'primary', border: 'primary' } as const;
 const COLUMN_COUNT = 4;
 
 interface CategoryGridProps {
@@ -24,27 +21,18 @@ interface CategoryGridProps {
 
 export function CategoryGrid({ kind, selectedCategory, onChange }: CategoryGridProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   function renderTile(category: string): ReactNode {
     const isSelected = category === selectedCategory;
-    const contentColor = isSelected ? 'onPrimary' : 'text';
-    const colorStyle = isSelected
-      ? { backgroundColor: colors.primary, borderColor: colors.primary }
-      : { backgroundColor: colors.surface, borderColor: colors.border };
     return (
-      <Touchable
+      <OptionTile
         key={category}
-        role="radio"
-        aria-checked={isSelected}
+        label={getCategoryLabel(category)}
+        icon={getCategoryIcon(category)}
+        {...(isSelected ? SELECTED_COLORS : RESTING_COLORS)}
+        isSelected={isSelected}
         onPress={() => onChange(category)}
-        style={[styles.tile, colorStyle]}
-      >
-        <Icon name={getCategoryIcon(category)} color={contentColor} />
-        <FitText variant="smallLabel" color={contentColor} isCentered>
-          {getCategoryLabel(category)}
-        </FitText>
-      </Touchable>
+      />
     );
   }
 
@@ -58,16 +46,3 @@ export function CategoryGrid({ kind, selectedCategory, onChange }: CategoryGridP
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    minHeight: SIZES.control + SPACING.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    padding: SPACING.xs,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-  },
-});

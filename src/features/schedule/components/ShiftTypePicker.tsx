@@ -2,14 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FitText } from '@/components/ui/FitText';
 import { playSelectionHaptic } from '@/components/ui/haptics';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
-import { Touchable } from '@/components/ui/Touchable';
+import { OptionTile } from '@/components/ui/OptionTile';
 import { SHIFT_TYPES, type ShiftType } from '@/db/schema';
-import { useTheme } from '@/theme/theme-context';
-import { RADII, SIZES, SPACING } from '@/theme/tokens';
+import { SIZES, SPACING } from '@/theme/tokens';
 
 import { getShiftStyle } from '../shift-styles';
 
@@ -28,37 +25,25 @@ export function ShiftTypePicker({
   onPick,
 }: ShiftTypePickerProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isRadioGroup = selectedType !== undefined;
   return (
     <Row role={isRadioGroup ? 'radiogroup' : 'group'} aria-label={label}>
       {SHIFT_TYPES.map((type) => {
-        const { icon, color, fill, border } = getShiftStyle(type);
+        const shiftStyle = getShiftStyle(type);
         const isSelected = type === selectedType;
-
         return (
-          <Touchable
+          <OptionTile
             key={type}
-            role={isRadioGroup ? 'radio' : 'button'}
-            aria-checked={isRadioGroup ? isSelected : undefined}
+            label={t(`schedule.types.${type}`)}
+            {...shiftStyle}
+            border={isSelected ? shiftStyle.color : shiftStyle.border}
+            isSelected={isRadioGroup ? isSelected : undefined}
             onPress={() => {
               playSelectionHaptic();
               onPick(type);
             }}
-            style={[
-              styles.option,
-              isLarge && styles.largeOption,
-              {
-                backgroundColor: colors[fill],
-                borderColor: colors[isSelected ? color : border],
-              },
-            ]}
-          >
-            <Icon name={icon} color={color} />
-            <FitText variant="smallLabel" color={color} isCentered>
-              {t(`schedule.types.${type}`)}
-            </FitText>
-          </Touchable>
+            style={isLarge ? styles.largeOption : styles.option}
+          />
         );
       })}
     </Row>
@@ -66,15 +51,6 @@ export function ShiftTypePicker({
 }
 
 const styles = StyleSheet.create({
-  option: {
-    flex: 1,
-    minHeight: SIZES.control + SPACING.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xxs,
-    padding: SPACING.xs,
-    borderRadius: RADII.control,
-    borderWidth: 2,
-  },
-  largeOption: { minHeight: SIZES.control + SPACING.xl },
+  option: { minHeight: SIZES.control + SPACING.xs, borderWidth: 2 },
+  largeOption: { minHeight: SIZES.control + SPACING.xl, borderWidth: 2 },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
 import { VictoryAxis, VictoryChart } from 'victory-native';
 
 import { useFormatter } from '@/i18n/formatter-context';
@@ -21,7 +22,10 @@ interface ChartFrameProps {
   renderSeries: (bucketWidth: number) => ReactElement[];
 }
 
-/** The axes and grid lines that the bar and line charts share. */
+/**
+ * The axes and grid lines that the bar and line charts share. They are drawn in a plain `Svg`,
+ * because Victory's own container would capture the screen's scrolling.
+ */
 export function ChartFrame({
   statistics,
   height,
@@ -52,8 +56,9 @@ export function ChartFrame({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       {width > 0 && (
-        <View aria-hidden style={styles.chart}>
+        <Svg aria-hidden width={width} height={height}>
           <VictoryChart
+            standalone={false}
             width={width}
             height={height}
             padding={CHART_PADDING}
@@ -75,13 +80,8 @@ export function ChartFrame({
             />
             {renderSeries((width - CHART_PADDING.left - CHART_PADDING.right) / labels.length)}
           </VictoryChart>
-        </View>
+        </Svg>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // Victory's container would otherwise capture the screen's scrolling.
-  chart: { pointerEvents: 'none' },
-});

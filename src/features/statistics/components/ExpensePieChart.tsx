@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
 import { VictoryPie } from 'victory-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -49,8 +50,9 @@ export function ExpensePieChart({
         role="img"
         aria-label={t('statistics.pieSummary', { slices: sliceTexts.join('; ') })}
       >
-        <View aria-hidden style={styles.pie}>
+        <Svg aria-hidden width={SIZE} height={SIZE}>
           <VictoryPie
+            standalone={false}
             width={SIZE}
             height={SIZE}
             padding={0}
@@ -60,7 +62,7 @@ export function ExpensePieChart({
             colorScale={slices.map((slice) => colors[slice.color])}
             labels={() => null}
           />
-        </View>
+        </Svg>
         <Column gap="xxs" style={styles.legend}>
           {slices.map(({ name, share, color }, index) => (
             <Row key={index}>
@@ -78,6 +80,5 @@ export function ExpensePieChart({
 }
 
 const styles = StyleSheet.create({
-  pie: { width: SIZE, height: SIZE, pointerEvents: 'none' },
   legend: { flexGrow: 1, flexBasis: MIN_LEGEND_WIDTH },
 });

@@ -1,4 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -64,11 +65,13 @@ function createPastWorkday(reader: Reader, id: string, deviceId: string, date: I
 function WorkdayForm({ workday, isNew }: { workday: Workday; isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const navigation = useNavigation();
   const database = useDatabase();
   const { deviceId } = useSession();
   const confirmDeletion = useConfirmDeletion();
   const hasEnd = workday.endedAt !== null;
   const hasRoute = workday.routePointCount > 0;
+  const isFinishing = !isNew && workday.state === 'active' && hasEnd;
   const savedKm = workday.distanceSource === 'manual' ? workday.distanceKm : null;
 
   const schema = v.object({
@@ -124,6 +127,8 @@ function WorkdayForm({ workday, isNew }: { workday: Workday; isNew: boolean }): 
     return true;
   }
 
+  const openReport = (): void =>
+    navigation.dispatch(StackActions.replace('DailyReport', { date: getLocalDate(startedAt) }));
   const gpsDistance = formatter.formatDistance(workday.gpsDistanceKm);
   return (
     <FormScreen
@@ -131,6 +136,7 @@ function WorkdayForm({ workday, isNew }: { workday: Workday; isNew: boolean }): 
       title={isNew ? t('workday.add') : t('workday.edit')}
       saveLabel={t('workday.save')}
       onSave={saveWorkday}
+      onComplete={isFinishing ? openReport : undefined}
       destructiveAction={isNew ? undefined : { label: t('workday.delete'), run: removeWorkday }}
     >
       <DateTimeField

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { useRestoredRecordCount } from '@/features/sync/hooks/use-restore-progress';
-import type { IsoDate } from '@/lib/dates';
 
-import { createDayPdf } from '../export-actions';
-import { useExporter } from '../hooks/use-export';
+import type { CreateDocument, Exporter } from '../hooks/use-exporter';
 import { ExportFailureBanner } from './ExportFailureBanner';
 
-export function DayExportFooter({ date }: { date: IsoDate }): ReactNode {
+interface PdfFooterProps {
+  exporter: Exporter;
+  createPdf: CreateDocument;
+  isDisabled?: boolean;
+}
+
+export function PdfFooter({ exporter, createPdf, isDisabled }: PdfFooterProps): ReactNode {
   const { t } = useTranslation();
-  const exporter = useExporter();
   const isRestoring = useRestoredRecordCount() !== null;
-  const isRunning = exporter.runningName !== null;
+  const isRunning = exporter.runningName === 'pdf';
   return (
     <ScreenFooter>
       <ExportFailureBanner exporter={exporter} />
@@ -22,8 +25,8 @@ export function DayExportFooter({ date }: { date: IsoDate }): ReactNode {
         label={isRunning ? t('exporting.preparingPdf') : t('exporting.exportPdf')}
         icon="share-outline"
         isLoading={isRunning}
-        isDisabled={isRestoring}
-        onPress={() => exporter.startExport('pdf', (context) => createDayPdf(context, date))}
+        isDisabled={isDisabled || isRestoring}
+        onPress={() => exporter.startExport('pdf', createPdf)}
       />
     </ScreenFooter>
   );

@@ -9,7 +9,7 @@ import { useServices } from '@/services/services-context';
 
 import type { ExportContext } from '../export-actions';
 
-type CreateDocument = (context: ExportContext) => Promise<SharedDocument>;
+export type CreateDocument = (context: ExportContext) => Promise<SharedDocument>;
 
 export interface Exporter {
   /** Creates a document and opens the share sheet. `name` identifies it in `runningName`. */
