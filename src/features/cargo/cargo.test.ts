@@ -1,6 +1,7 @@
 import {
   addEntry,
   addTrip,
+  editWorkday,
   finishDay,
   getReport,
   listRecords,
@@ -93,6 +94,25 @@ describe('the workday link', () => {
     await finishDay(phone, 'afternoon', NOW + 6 * HOUR_MS);
 
     expect((await getTrip(phone)).workdayId).toBe('afternoon');
+  });
+
+  it('moves a load logged ahead of a night shift, and its earning, to that shift’s date', async () => {
+    const phone = await createPhoneWithTrip({ loadAt: NOW + 18 * HOUR_MS });
+    await startDay(phone);
+
+    await finishDay(phone, undefined, NOW + 20 * HOUR_MS);
+
+    expect((await getReport(phone)).totals).toMatchObject({ tripCount: 1, incomeCents: 15_000 });
+  });
+
+  it('changes no date when a finished workday is extended over the load', async () => {
+    const phone = await createPhoneWithTrip({ loadAt: NOW + 18 * HOUR_MS });
+    await recordDay(phone, []);
+    phone.device.setTime(NOW + DAY_MS);
+
+    await editWorkday(phone, { endedAt: NOW + 20 * HOUR_MS });
+
+    expect(await getTrip(phone)).toMatchObject({ workdayId: 'workday-1', date: '2027-01-15' });
   });
 
   it('keeps the date when the trip is saved again in another time zone', async () => {

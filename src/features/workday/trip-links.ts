@@ -1,7 +1,7 @@
-import { between, desc, eq, lte, or } from 'drizzle-orm';
+import { and, between, desc, eq, lte, ne, or } from 'drizzle-orm';
 
 import type { Reader, Transaction } from '@/db/database';
-import { saveRecord } from '@/db/records';
+import { findRecord, saveRecord } from '@/db/records';
 import { cargoTrips, type Workday, workdays } from '@/db/schema';
 import { getLocalDate, type IsoDate } from '@/lib/dates';
 
@@ -43,6 +43,29 @@ export async function relinkTrips(transaction: Transaction, workday: Workday): P
     if (workdayId !== trip.workdayId) {
       await saveRecord(transaction, 'cargo_trip', { ...trip, workdayId });
     }
+  }
+}
+
+/**
+ * Gives the date of a workday that has just been finished to the trips loaded during it, and to
+ * their earnings. A 02:00 load may have been logged before its night shift reached that time.
+ */
+export async function moveTripsToWorkdayDate(
+  transaction: Transaction,
+  workday: Workday,
+): Promise<void> {
+  const { date, startedAt, endedAt } = workday;
+  const trips = await transaction.sql
+    .select()
+    .from(cargoTrips)
+    .where(
+      and(between(cargoTrips.loadAt, startedAt, endedAt ?? startedAt), ne(cargoTrips.date, date)),
+    );
+  for (const trip of trips) {
+    await saveRecord(transaction, 'cargo_trip', { ...trip, date });
+    const earning =
+      trip.entryId === null ? null : await findRecord(transaction, 'entry', trip.entryId);
+    if (earning) await saveRecord(transaction, 'entry', { ...earning, date });
   }
 }
 

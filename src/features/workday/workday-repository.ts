@@ -7,7 +7,7 @@ import { type Workday, workdays } from '@/db/schema';
 import { findLastPoint, remeasureWorkday } from '@/features/route/route-repository';
 import { type DateRange, getLocalDate, type IsoDate } from '@/lib/dates';
 
-import { relinkTrips } from './trip-links';
+import { moveTripsToWorkdayDate, relinkTrips } from './trip-links';
 
 /** Returns the newest first. There is more than one only after two phones started offline. */
 export function loadActiveWorkdays(reader: Reader): Promise<Workday[]> {
@@ -59,7 +59,10 @@ export function createWorkday(id: string, deviceId: string, startedAt: number): 
 }
 
 export async function saveWorkday(transaction: Transaction, workday: Workday): Promise<void> {
+  const wasFinished = (await findRecord(transaction, 'workday', workday.id))?.state === 'finished';
   await saveRecord(transaction, 'workday', workday);
+  if (workday.state === 'finished' && !wasFinished)
+    await moveTripsToWorkdayDate(transaction, workday);
   await relinkTrips(transaction, workday);
 }
 
