@@ -7,8 +7,9 @@ import type { Entry, Workday } from '@/db/schema';
 import { createWorkday } from '@/features/workday/workday-repository';
 import { getLocalTime, listDates } from '@/lib/dates';
 
+import { generateHistory } from '../dev/history/generate-history';
 import { generateDemoHistory } from './scenes/scene';
-import { createAccount, test } from './support/fixtures';
+import { createAccount, test, TODAY } from './support/fixtures';
 import type { Phone } from './support/phone';
 
 /** Each day has 120 km, an earning of 100 and an expense of 40. */
@@ -97,8 +98,9 @@ test('prints Korean, Japanese and markup characters as text', async ({ phone }) 
     expect(text).toContain(expectedText);
 });
 
-test('prints a daily report on one page', async ({ openPhone }) => {
-  const phone = await openPhone({ account: await createAccount(generateDemoHistory()) });
+test('prints a busy day’s report on one page', async ({ openPhone }) => {
+  const history = generateHistory({ today: TODAY, dayCount: 1, routeDayCount: 1, isHeavy: true });
+  const phone = await openPhone({ account: await createAccount(history) });
   await phone.tap(/^Yesterday/);
   await expect(phone.page.getByRole('img', { name: 'Map of the route' })).toBeVisible();
 

@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { applyOpacity } from '@/theme/colors';
 import { useTheme } from '@/theme/theme-context';
 import { SPACING } from '@/theme/tokens';
 
@@ -29,7 +30,17 @@ export function SwitchField<Values extends FieldValues>(
           </AppText>
         )}
       </Column>
-      <Switch aria-label={label} value={value} onValueChange={onChange} color={colors.accent} />
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        color={colors.accent}
+        trackColor={{
+          false: applyOpacity(colors.muted, 0.4),
+          true: applyOpacity(colors.accent, 0.5),
+        }}
+        thumbColor={value ? colors.accent : colors.muted}
+      />
     </View>
   );
 }

@@ -8,8 +8,9 @@ import { type IconName, IconTile } from '@/components/ui/Icon';
 import type { RouteDrawing } from '@/services/route-map';
 import { useServices } from '@/services/services-context';
 import { useTheme } from '@/theme/theme-context';
+import { SPACING } from '@/theme/tokens';
 
-const MIN_HEIGHT = 190;
+const MIN_HEIGHT = 180;
 
 export function RouteCard({
   drawing,
@@ -59,6 +60,6 @@ export function RoutePlaceholder(props: RoutePlaceholderProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { minHeight: MIN_HEIGHT, overflow: 'hidden' },
-  placeholder: { alignItems: 'center', justifyContent: 'center' },
+  placeholder: { alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   text: { textAlign: 'center' },
 });
