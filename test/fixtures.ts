@@ -1,3 +1,5 @@
+import { createDriveSimulator, type DriveLeg } from '@dev/stand-ins/simulated-drive';
+
 import type { Entry } from '@/db/schema';
 import type { TripInput } from '@/features/cargo/trip-repository';
 import { createFormatter } from '@/i18n/formatter';
@@ -75,4 +77,9 @@ export function createFixes(
 export function createDriveFixes(fixCount: number, firstIndex = 0): LocationFix[] {
   const indexes = Array.from({ length: fixCount }, (_, index) => firstIndex + index);
   return createFixes(indexes.map((index) => [index * 15, 37.5 + index * 0.001]));
+}
+
+/** A winding drive with GPS noise, starting at NOW. */
+export function simulateDrive(leg: Omit<DriveLeg, 'startTime'>): LocationFix[] {
+  return createDriveSimulator('test')({ ...leg, startTime: NOW });
 }

@@ -1,11 +1,11 @@
-import { createSqlJsDriver } from '@dev/stand-ins/sqljs-driver';
+import { createTestServices } from '@test/test-phone';
 
 import { applyMigrations } from './migrate';
 
 const CREATE = ['CREATE TABLE note (body TEXT)', "INSERT INTO note VALUES ('kept')"];
 const ALTER = ['ALTER TABLE note ADD title TEXT'];
 
-const openConnection = () => createSqlJsDriver().openConnection('test.db');
+const openConnection = () => createTestServices().driver.openConnection('test.db');
 
 it('applies only the pending migrations and keeps the rows', async () => {
   const connection = await openConnection();

@@ -1,5 +1,4 @@
-import { createDriveSimulator } from '@dev/stand-ins/simulated-drive';
-import { createFixes, NOW } from '@test/fixtures';
+import { createFixes, NOW, simulateDrive } from '@test/fixtures';
 
 import { countLinePoints } from './line-simplification';
 import { computeDistanceShare, RouteAnalyzer } from './route-analysis';
@@ -45,8 +44,7 @@ it('draws a gap as its own dashed line', () => {
 });
 
 it('draws at most 1,000 of 20,000 points', () => {
-  const points = createDriveSimulator('long')({
-    startTime: NOW,
+  const points = simulateDrive({
     durationSeconds: 40_000,
     speedMps: 16,
     intervalSeconds: 2,

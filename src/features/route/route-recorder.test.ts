@@ -1,6 +1,5 @@
-import { createDriveSimulator } from '@dev/stand-ins/simulated-drive';
 import { deliverFixes, finishDay, getReport, getWorkday, startDay } from '@test/actions';
-import { createDriveFixes, createFixes, NOW } from '@test/fixtures';
+import { createDriveFixes, createFixes, NOW, simulateDrive } from '@test/fixtures';
 import { createTestPhone } from '@test/test-phone';
 
 import { createRouteRecorder } from './route-recorder';
@@ -85,9 +84,7 @@ describe('distance', () => {
   });
 
   it('equals the distance recomputed from the stored points', async () => {
-    const phone = await recordFixes(
-      createDriveSimulator('test')({ startTime: NOW, durationSeconds: 600, speedMps: 12 }),
-    );
+    const phone = await recordFixes(simulateDrive({ durationSeconds: 600, speedMps: 12 }));
     const workday = await getWorkday(phone);
 
     expect(await phone.read((reader) => remeasureWorkday(reader, workday))).toEqual(workday);
