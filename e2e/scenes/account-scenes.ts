@@ -51,8 +51,7 @@ export const accountScenes: Record<string, Scene> = {
     await capture(phone, 'route-pending');
 
     const recordingPhone = await openPhone({ account });
-    await recordingPhone.startRecording();
-    await recordingPhone.waitForPush();
+    await Promise.all([recordingPhone.waitForPush(), recordingPhone.startRecording()]);
     await phone.tap('Back');
     await phone.updateDevice({});
     await expect(phone.getText('Recording on another phone')).toBeVisible();
