@@ -5,6 +5,7 @@ import type { RouteDrawing, RouteMarker } from '@/services/route-map';
 
 import { MAX_DRAWN_POINT_COUNT, simplifyLines } from './line-simplification';
 import {
+  getDurationMs,
   type Leg,
   type RouteAnalysis,
   RouteAnalyzer,
@@ -87,5 +88,5 @@ function findUnrecordedSpans({ workday, firstPoint, lastPoint }: WorkdayRoute): 
   return [
     { startedAt: workday.startedAt, endedAt: firstPoint.recordedAt },
     { startedAt: lastPoint.recordedAt, endedAt: workday.endedAt ?? lastPoint.recordedAt },
-  ].filter((span) => span.endedAt - span.startedAt >= MIN_UNRECORDED_DURATION_MS);
+  ].filter((span) => getDurationMs(span) >= MIN_UNRECORDED_DURATION_MS);
 }

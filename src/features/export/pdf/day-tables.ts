@@ -44,11 +44,10 @@ export function renderDayTables(days: ExportDay[], formatter: Formatter): HtmlCo
     })),
   ];
 
-  return [...groupBy(days, (day) => getMonthStart(day.date))].map(([month, monthDays]) => {
-    const totals = sumTotals(monthDays.map((day) => day.totals));
+  return groupDaysByMonth(days, formatter).map(({ label, monthDays, totals }) => {
     const lineCount = sumBy(monthDays, (day) => Math.max(1, day.workdays.length));
     return renderTables({
-      title: formatter.formatDate(month, 'monthYear'),
+      title: label,
       columns,
       rows: monthDays,
       totalCells: [
@@ -100,11 +99,8 @@ export function renderWorkdayTable(days: ExportDay[], formatter: Formatter): Htm
 /** Renders each month's totals and the grand total. Renders nothing for a single month. */
 export function renderMonthTable({ days, totals }: ExportData, formatter: Formatter): Html[] {
   const totalsColumns = createTotalsColumns(formatter);
-  const months = [...groupBy(days, (day) => getMonthStart(day.date))].map(([month, monthDays]) => ({
-    label: formatter.formatDate(month, 'monthYear'),
-    totals: sumTotals(monthDays.map((day) => day.totals)),
-  }));
-  return renderTables<(typeof months)[number]>({
+  const months = groupDaysByMonth(days, formatter);
+  return renderTables<ExportMonth>({
     title: t('exporting.pdf.byMonth'),
     columns: [
       {
@@ -121,6 +117,20 @@ export function renderMonthTable({ days, totals }: ExportData, formatter: Format
       ...totalsColumns.map((column) => column.render({ totals })),
     ],
   });
+}
+
+interface ExportMonth {
+  label: string;
+  monthDays: ExportDay[];
+  totals: Totals;
+}
+
+function groupDaysByMonth(days: ExportDay[], formatter: Formatter): ExportMonth[] {
+  return [...groupBy(days, (day) => getMonthStart(day.date))].map(([month, monthDays]) => ({
+    label: formatter.formatDate(month, 'monthYear'),
+    monthDays,
+    totals: sumTotals(monthDays.map((day) => day.totals)),
+  }));
 }
 
 function createTotalsColumns(
